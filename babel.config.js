@@ -1,0 +1,9 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod ships `export * as`, which the preset leaves untransformed.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+};
