@@ -43,18 +43,16 @@ export interface Lesson {
   questionIds: string[];
 }
 
-/** Inline TeX laid out at build time. Lengths are thousandths of an em. */
+/**
+ * Inline TeX laid out at build time. Lengths are thousandths of the text's em,
+ * and y runs down from the baseline.
+ */
 export interface Formula {
   width: number;
   ascent: number;
   descent: number;
-  glyphs: [
-    id: string,
-    x: number,
-    y: number,
-    scaleX?: number,
-    scaleY?: number,
-  ][];
+  /** A glyph's own path has y running up. Its size is 1000 unless given. */
+  glyphs: [id: string, x: number, y: number, size?: number][];
   rules?: [x: number, y: number, width: number, height: number][];
 }
 
