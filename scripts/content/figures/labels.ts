@@ -116,7 +116,10 @@ export function label(
   // A slanted side puts the label's corner, not its centre, on the direction.
   const lean = (part: number): number => Math.max(-1, Math.min(1, part * 2.5));
   const x = at.x + side.x * gap + lean(side.x) * halfWidth;
-  const y = at.y + side.y * gap + lean(side.y) * halfHeight;
+  const shifts = runsOf(text).map(run => run.shift);
+  const rise = halfHeight - Math.min(0, ...shifts) / 2;
+  const drop = halfHeight + Math.max(0, ...shifts);
+  const y = at.y + side.y * gap + lean(side.y) * (side.y > 0 ? rise : drop);
   return {
     markup: element(
       'text',
@@ -130,9 +133,9 @@ export function label(
     ),
     bounds: {
       left: x - halfWidth,
-      top: y - halfHeight,
+      top: y - rise,
       right: x + halfWidth,
-      bottom: y + halfHeight,
+      bottom: y + drop,
     },
     isLabel: true,
   };

@@ -2,6 +2,7 @@ import { label, labelWidth, SIDES } from '../labels';
 import { caption, spotsBeside } from '../sketch/captions';
 import type { Item } from '../sketch/captions';
 import { numberOf, positiveOf, rangeOf } from '../sketch/expressions';
+import type { Range } from '../sketch/expressions';
 import { move } from '../sketch/geometry';
 import { discs, dot, headAlong, readPen, strokes } from '../sketch/ink';
 import type { Space } from '../sketch/space';
@@ -35,10 +36,7 @@ function boundOf(text: string): number {
     : numberOf(text);
 }
 
-function readRisingRange(
-  statement: Statement,
-  endOf = numberOf,
-): [number, number] {
+function readRisingRange(statement: Statement, endOf = numberOf): Range {
   const range = rangeOf(statement.next('a range'), endOf);
   return range[0] < range[1]
     ? range

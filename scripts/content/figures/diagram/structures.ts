@@ -8,6 +8,7 @@ import {
 import type { Item } from '../sketch/captions';
 import { listOf } from '../sketch/expressions';
 import {
+  along,
   between,
   distance,
   leftOf,
@@ -174,7 +175,9 @@ export const structureReaders = {
       ...places.flatMap((list, index) =>
         caption(
           texts[index],
-          list.map(share => ({ at: between(...roof, share), side })),
+          [6, 16].flatMap(gap =>
+            list.map(share => ({ at: between(...roof, share), side, gap })),
+          ),
           color,
         ),
       ),
@@ -188,9 +191,9 @@ export const structureReaders = {
       arcPath(center, 18, statement.flag('cw') ? [215, -45] : [-35, 225]),
       pen,
     );
-    const [run] = arc.trace;
+
     // On so tight a curve, the head follows the chord that it covers.
-    const chord = [run[run.length - 5], run[run.length - 1]];
+    const chord = [0.89, 1].map(share => along(arc.trace, share).at);
     return [
       arc,
       headAlong([chord], 1, pen),

@@ -37,8 +37,11 @@ function usualStep(range: Range, length: number): number {
 
 function logTicks(range: Range, length: number, roomFor: RoomFor): Tick[] {
   const [low, high] = range.map(Math.log10).sort((a, b) => a - b);
+  const isShort = high - low < 2;
   const format = (power: number): string =>
-    low >= -3 && high < 4 ? formatNumber(10 ** power) : `10^{${power}}`;
+    isShort || (low >= -3 && high < 4)
+      ? formatNumber(10 ** power)
+      : `10^{${power}}`;
   const decades = evenTicks([low, high], 1, length, format, roomFor).map(
     ({ value, text }) => ({ value: 10 ** value, text }),
   );
@@ -47,7 +50,7 @@ function logTicks(range: Range, length: number, roomFor: RoomFor): Tick[] {
     .flatMap(power =>
       [2, 3, 4, 5, 6, 7, 8, 9].map(digit => {
         const value = digit * 10 ** power;
-        const isNumbered = high - low < 2 && (digit === 2 || digit === 5);
+        const isNumbered = isShort && (digit === 2 || digit === 5);
         return { value, text: isNumbered ? formatNumber(value) : undefined };
       }),
     )
@@ -67,7 +70,7 @@ function readTicks(
   const roomFor: RoomFor = text =>
     statement.keyword === 'x'
       ? labelWidth(text, SMALL_SIZE) + 7
-      : SMALL_SIZE + 5;
+      : SMALL_SIZE + 8;
   const isRadians = statement.flag('radians');
   const format = isRadians
     ? (value: number): string => formatFraction(value / Math.PI, 'π')
@@ -85,7 +88,7 @@ function readTicks(
   const step =
     statement.option('step', positiveOf) ??
     (isRadians
-      ? Math.PI * 2 ** Math.ceil(Math.log2(halfTurns / 10))
+      ? Math.PI * 2 ** Math.ceil(Math.log2(halfTurns / 6))
       : undefined);
   if (step) {
     // Too fine a step is refused now, while the error can name this line.

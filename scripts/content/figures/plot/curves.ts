@@ -1,8 +1,7 @@
 import { labelWidth, SIDES } from '../labels';
-import { splitOutside } from '../lines';
 import { caption, readSide, spotsBeside } from '../sketch/captions';
 import type { Item, Spot } from '../sketch/captions';
-import { functionOf, numberOf, rangeOf } from '../sketch/expressions';
+import { numberOf, rangeOf } from '../sketch/expressions';
 import type { Range, RealFunction } from '../sketch/expressions';
 import {
   along,
@@ -28,6 +27,7 @@ import type { Statement } from '../sketch/statement';
 import type { Point } from '../svg';
 import type { Chart } from './chart';
 import { curvePath } from './curvePath';
+import { graphOf, readFormulas } from './formulas';
 import { clipRuns, sampleCurve, simplify } from './sampling';
 
 /** With a legend, dashes tell curves apart where colour cannot. */
@@ -41,36 +41,6 @@ const LEGEND_DASHES = [
 ];
 const LABEL_PLACES = [0.92, 0.85, 0.77, 0.68, 0.58, 0.5, 0.4, 0.3, 0.2, 0.1];
 const FULL_TURN: Range = [0, 2 * Math.PI];
-
-/** Reads the rest of a line as formulas that commas separate. */
-export function readFormulas(
-  statement: Statement,
-  variables: string[],
-  counts: number[],
-): RealFunction[] {
-  const wanted = `${counts.join(' or ')} formula(s) of ${variables.join(
-    ' and ',
-  )}`;
-  const texts = splitOutside(statement.rest(wanted).join(' '), /,/);
-  return counts.includes(texts.length)
-    ? texts.map(text => functionOf(text, variables))
-    : statement.missing(wanted);
-}
-
-/** Steps evenly in px, so that a log axis is sampled as finely as a linear one. */
-function graphOf(
-  f: RealFunction,
-  domain: Range | undefined,
-  chart: Chart,
-): Point[][] {
-  const [from, to] = (domain ?? chart.x.range).map(
-    x => clampTo(chart.box, chart.toPage({ x, y: chart.y.range[0] })).x,
-  );
-  return sampleCurve(
-    x => ({ x, y: chart.yScale.apply(f(chart.xScale.invert?.(x))) }),
-    [from, to],
-  );
-}
 
 function region(edge: Point[], color: string | undefined, { box }: Chart): Ink {
   return outline(simplify(edge.map(at => clampTo(box, at))), {
@@ -119,8 +89,7 @@ function drawCurve(
     throw new Error('no part of it is inside the axes');
   }
   const { hasLegend } = chart.layout;
-  const name = statement.label();
-  const { index, color, isNew } = chart.series.join(name);
+  const { name, index, color, isNew } = chart.series.read(statement);
   const pen = readPen(statement, {
     color,
     width: 2,

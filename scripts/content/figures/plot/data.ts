@@ -1,16 +1,9 @@
 import { label, SIDES, SMALL_SIZE } from '../labels';
 import type { Item } from '../sketch/captions';
 import { listOf, rangeOf } from '../sketch/expressions';
-import { heading, move, spacedAlong } from '../sketch/geometry';
-import {
-  discs,
-  ink,
-  pathThrough,
-  readColor,
-  strokes,
-  washed,
-} from '../sketch/ink';
-import type { Ink, Pen } from '../sketch/ink';
+import { move, spacedAlong } from '../sketch/geometry';
+import { discs, outlines, readColor, strokes, washed } from '../sketch/ink';
+import type { Ink } from '../sketch/ink';
 import { cornersOf } from '../sketch/shapes';
 import type { Statement } from '../sketch/statement';
 import { formatNumber } from '../sketch/ticks';
@@ -18,14 +11,7 @@ import { boundsOf, palette } from '../svg';
 import type { Bounds, Point, Shape } from '../svg';
 import type { Chart } from './chart';
 
-/** Series differ in shape or texture as well as colour. A marker's corners are headings. */
-const MARKERS = [
-  undefined,
-  [90, 210, 330],
-  [45, 135, 225, 315],
-  [0, 90, 180, 270],
-  [30, 150, 270],
-];
+/** Sets of bars differ in texture as well as colour. */
 const TEXTURES = [
   { fillOpacity: 0.8 },
   { fillOpacity: 0.1, isStriped: true },
@@ -37,37 +23,6 @@ const BAR_SHARE = 0.72;
 
 function readValues(statement: Statement): number[] {
   return statement.rest('numbers').flatMap(listOf);
-}
-
-function readSeries(
-  statement: Statement,
-  chart: Chart,
-): { name?: string; index: number; color: string } {
-  const name = statement.label();
-  const { index, color } = chart.series.join(name);
-  return { name, index, color: readColor(statement) ?? color };
-}
-
-function polygons(list: Point[][], pen: Pen): Ink {
-  return ink(list.map(corners => `${pathThrough(corners)}Z`).join(''), pen);
-}
-
-function readMarkers(
-  statement: Statement,
-  chart: Chart,
-): { points: Point[]; color: string; markers: Ink } {
-  const points = chart.points(statement, 1).map(at => chart.inside(at));
-  const { name, index, color } = readSeries(statement, chart);
-  const corners = MARKERS[index % MARKERS.length];
-  const draw = (centers: Point[]): Ink =>
-    corners
-      ? polygons(
-          centers.map(at => corners.map(angle => move(at, heading(angle), 5))),
-          { color: 'none', fill: color },
-        )
-      : discs(centers, 7, color);
-  chart.series.addToLegend(name, at => [draw([at])]);
-  return { points, color, markers: draw(points) };
 }
 
 function texturedBars(bars: Bounds[], color: string, texture: number): Ink[] {
@@ -84,7 +39,7 @@ function texturedBars(bars: Bounds[], color: string, texture: number): Ink[] {
       .map(at => [at, { x: right, y: at.y }]),
   );
   return [
-    polygons(bars.map(cornersOf), {
+    outlines(bars.map(cornersOf), {
       color,
       width: 1,
       fill: color,
@@ -132,21 +87,6 @@ function barOf(
 }
 
 export const dataReaders = {
-  scatter(statement: Statement, chart: Chart): Item[] {
-    return [readMarkers(statement, chart).markers];
-  },
-
-  stem(statement: Statement, chart: Chart): Item[] {
-    const { points, color, markers } = readMarkers(statement, chart);
-    return [
-      strokes(
-        points.map(at => [{ x: at.x, y: chart.origin.y }, at]),
-        { color, width: 2 },
-      ),
-      markers,
-    ];
-  },
-
   bars(statement: Statement, chart: Chart): Item[] {
     const { isStacked, barSeries } = chart.layout;
     const count =
@@ -195,7 +135,7 @@ export const dataReaders = {
         SIDES.right,
       ),
     );
-    const { name, color } = readSeries(statement, chart);
+    const { name, color } = chart.series.read(statement);
     chart.series.addToLegend(name, at =>
       texturedBars([boundsOf([at], 6.5)], color, order),
     );
@@ -217,7 +157,7 @@ export const dataReaders = {
     );
     const color = readColor(statement) ?? palette.blue;
     return [
-      polygons(bars.map(cornersOf), {
+      outlines(bars.map(cornersOf), {
         color,
         width: 1,
         fill: color,
@@ -247,7 +187,7 @@ export const dataReaders = {
     const color = readColor(statement) ?? palette.blue;
     const outliers = statement.option('outliers', listOf);
     return [
-      polygons([[...upright(q1), ...upright(q3).reverse()]], washed({ color })),
+      outlines([[...upright(q1), ...upright(q3).reverse()]], washed({ color })),
       strokes(
         [
           [least, q1],

@@ -19,18 +19,14 @@ const NUMBER_STYLE = { size: SMALL_SIZE, color: palette.muted, gap: 6 };
 function ticksOf(frame: Frame): Record<'x' | 'y', PlacedTick[]> {
   const { box, origin } = frame;
   return {
-    x: frame.x
-      .ticks(box.right)
-      .map(({ value, text }) => ({
-        at: { x: frame.pageX(value), y: origin.y },
-        text,
-      })),
-    y: frame.y
-      .ticks(box.bottom)
-      .map(({ value, text }) => ({
-        at: { x: origin.x, y: frame.pageY(value) },
-        text,
-      })),
+    x: frame.x.ticks(box.right).map(({ value, text }) => ({
+      at: { x: frame.pageX(value), y: origin.y },
+      text,
+    })),
+    y: frame.y.ticks(box.bottom).map(({ value, text }) => ({
+      at: { x: origin.x, y: frame.pageY(value) },
+      text,
+    })),
   };
 }
 
@@ -79,19 +75,31 @@ function axisLine(
   ];
 }
 
-/** A name that is wider than its category takes a row for each word. */
+function wrap(text: string, room: number): string[] {
+  return text.split(' ').reduce<string[]>((rows, word) => {
+    const longer = `${rows.at(-1)} ${word}`;
+    return rows.length > 0 && labelWidth(longer, SMALL_SIZE) <= room
+      ? rows.with(-1, longer)
+      : [...rows, word];
+  }, []);
+}
+
 function categoryNames(ticks: PlacedTick[], { box }: Frame): Shape[] {
-  const room = box.right / ticks.length - 4;
-  return ticks.flatMap(({ at: { x }, text = '' }) =>
-    (labelWidth(text, SMALL_SIZE) > room ? text.split(' ') : [text]).map(
-      (row, index) =>
-        label(
-          row,
-          { x, y: box.bottom + index * (SMALL_SIZE + 1) },
-          { ...NUMBER_STYLE, side: SIDES.below },
-        ),
+  const rows = ticks.flatMap(({ at: { x }, text = '' }) =>
+    wrap(text, box.right / ticks.length - 6).map((row, index) =>
+      label(
+        row,
+        { x, y: box.bottom + index * (SMALL_SIZE + 2) },
+        { ...NUMBER_STYLE, side: SIDES.below },
+      ),
     ),
   );
+  if (rows.some(a => rows.some(b => a !== b && overlaps(a.bounds, b.bounds)))) {
+    throw new Error(
+      'the names in the categories line run together: shorten them',
+    );
+  }
+  return rows;
 }
 
 function numbersOf(

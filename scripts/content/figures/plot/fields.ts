@@ -7,7 +7,7 @@ import type { Statement } from '../sketch/statement';
 import { multiplesIn, roundStep } from '../sketch/ticks';
 import { palette } from '../svg';
 import type { Point } from '../svg';
-import { readFormulas } from './curves';
+import { readFormulas } from './formulas';
 import type { Frame } from './frame';
 
 interface Field {

@@ -53,7 +53,8 @@ export class Frame extends Space {
     this.box = { left: 0, top: 0, right: width, bottom: height };
     this.origin = {
       x: meetsAtZero(x) ? xScale.apply(0) : 0,
-      y: meetsAtZero(y) ? yScale.apply(0) : height,
+      // Semilog plots, such as Bode plots, are numbered along the bottom.
+      y: meetsAtZero(y) && x.kind !== 'log' ? yScale.apply(0) : height,
     };
   }
 

@@ -1,11 +1,13 @@
 import { sourceLines } from '../lines';
 import type { SourceLine } from '../lines';
 import { annotationReaders } from '../sketch/annotations';
-import { arrange } from '../sketch/captions';
+import { arrange, inksOf } from '../sketch/captions';
 import type { Bias, Item } from '../sketch/captions';
 import { fitted } from '../sketch/fit';
+import { clampTo, distance, grow } from '../sketch/geometry';
 import { shapeReaders } from '../sketch/shapes';
 import { readBody } from '../sketch/statement';
+import type { Statement } from '../sketch/statement';
 import { boundsOfShapes } from '../svg';
 import type { Bounds, Shape } from '../svg';
 import { Chart, readLayout, SETTINGS } from './chart';
@@ -14,14 +16,40 @@ import { dataReaders } from './data';
 import { drawAxes, drawGrid } from './drawAxes';
 import { fieldReaders } from './fields';
 import { guideReaders } from './guides';
+import { markerReaders } from './markers';
 
 const FIRST_WIDTH = 244;
 /** Limits a plot whose height follows from its width. */
 const MAX_EQUAL_HEIGHT = 290;
 
-const readers = {
-  ...annotationReaders,
-  ...shapeReaders,
+/** How far in px a shape or note may reach past the frame. */
+const OVERHANG = 30;
+
+type Reader = (statement: Statement, chart: Chart) => Item[];
+
+/** Shapes and notes are not clipped, so one far outside the axes is a mistake. */
+function confined(read: Reader): Reader {
+  return (statement, chart) => {
+    const items = read(statement, chart);
+    const limits = grow(chart.box, OVERHANG);
+    const points = [
+      ...inksOf(items).flatMap(({ trace }) => trace.flat()),
+      ...items.flatMap(item => ('spots' in item ? item.spots[0].at : [])),
+    ];
+    if (points.some(at => distance(at, clampTo(limits, at)) > 0)) {
+      throw new Error('it reaches outside the axes');
+    }
+    return items;
+  };
+}
+
+const readers: Record<string, Reader> = {
+  ...Object.fromEntries(
+    Object.entries({ ...annotationReaders, ...shapeReaders }).map(
+      ([keyword, read]) => [keyword, confined(read)],
+    ),
+  ),
+  ...markerReaders,
   ...curveReaders,
   ...dataReaders,
   ...fieldReaders,
@@ -42,7 +70,7 @@ function insideBias(frame: Bounds): Bias {
 }
 
 function drawChart(lines: SourceLine[], chart: Chart): Shape[] {
-  const items = readBody<Chart, Item>(lines, SETTINGS, readers, chart);
+  const items = readBody(lines, SETTINGS, readers, chart);
   const notes = items
     .filter(item => 'markup' in item)
     .filter(shape => shape.isLabel);

@@ -1,6 +1,15 @@
 import { label, labelWidth, SIDES } from '../labels';
+import { readColor } from '../sketch/ink';
+import type { Statement } from '../sketch/statement';
 import { FIGURE_WIDTH, seriesColors } from '../svg';
 import type { Point, Shape } from '../svg';
+
+interface Series {
+  name?: string;
+  index: number;
+  color: string;
+  isNew: boolean;
+}
 
 type Swatch = (center: Point) => Shape[];
 
@@ -18,17 +27,15 @@ export class SeriesList {
   private readonly names: (string | undefined)[] = [];
   private readonly swatches = new Map<string, Swatch>();
 
-  join(name: string | undefined): {
-    index: number;
-    color: string;
-    isNew: boolean;
-  } {
+  read(statement: Statement): Series {
+    const name = statement.label();
     const isNew = !this.names.includes(name);
     if (isNew) {
       this.names.push(name);
     }
     const index = this.names.indexOf(name);
-    return { index, color: COLORS[index % COLORS.length], isNew };
+    const color = readColor(statement) ?? COLORS[index % COLORS.length];
+    return { name, index, color, isNew };
   }
 
   addToLegend(name: string | undefined, swatch: Swatch): void {

@@ -181,7 +181,7 @@ export const annotationReaders = {
       ink(arcPath(vertex, size, [from, from + sweep]), pen),
     );
     const bisector = heading(from + sweep / 2);
-    const inside = shares(12).map(share => ({
+    const inside = shares(36).map(share => ({
       at: move(vertex, bisector, Math.max(...radii) + 10 + share * 48),
     }));
     const outside = [from, from + sweep].map((arm, index) => ({

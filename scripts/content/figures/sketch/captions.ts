@@ -58,7 +58,7 @@ export function caption(
 }
 
 /** The chosen side of a point, or else all eight. */
-export function spotsAround(at: Point, chosen?: Point, gap = 7): Spot[] {
+export function spotsAround(at: Point, chosen?: Point, gap = 8.5): Spot[] {
   return (chosen ? [chosen] : Object.values(SIDES)).map(side => ({
     at,
     side,

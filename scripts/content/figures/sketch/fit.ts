@@ -36,10 +36,16 @@ export function fitted(
       FIGURE_WIDTH / (box.right - box.left),
       maxHeight / (box.bottom - box.top),
     );
-    if (shapes.length === 0 || (room >= 1 && room < 1.06)) {
+    const drawing = boundsOfShapes(shapes.filter(shape => !shape.isLabel));
+    const size = Math.max(
+      drawing.right - drawing.left,
+      drawing.bottom - drawing.top,
+    );
+    const fits = room >= 1 && size >= Math.min(FIGURE_WIDTH, maxHeight) / 3;
+    if (shapes.length === 0 || (fits && room < 1.04)) {
       return svgDocument(shapes);
     }
-    best = room >= 1 ? shapes : best;
+    best = fits ? shapes : best;
     scale *= room < 1 ? room ** 1.3 * 0.99 : room;
   }
   if (!best) {

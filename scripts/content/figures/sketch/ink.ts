@@ -114,7 +114,7 @@ function traceOf(path: string): Point[][] {
     } else if (command === 'C') {
       const controls = [run[run.length - 1], ...points];
       run.push(
-        ...shares(12)
+        ...shares(24)
           .slice(1)
           .map(share => onCurve(controls, share)),
       );
@@ -146,7 +146,11 @@ export function strokes(runs: Point[][], pen?: Pen): Ink {
 }
 
 export function outline(corners: Point[], pen?: Pen): Ink {
-  return ink(`${pathThrough(corners)}Z`, pen);
+  return outlines([corners], pen);
+}
+
+export function outlines(list: Point[][], pen?: Pen): Ink {
+  return ink(list.map(corners => `${pathThrough(corners)}Z`).join(''), pen);
 }
 
 export function circlePath(center: Point, radius: number): string {

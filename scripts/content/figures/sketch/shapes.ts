@@ -48,7 +48,11 @@ export function spotsWithin({ trace: [edge] }: Ink, chosen?: Point): Spot[] {
   });
   return chosen
     ? outside
-    : [{ at: middle }, ...spotsAround(middle, undefined, 4), ...outside];
+    : [
+        { at: middle },
+        ...[4, 20].flatMap(gap => spotsAround(middle, undefined, gap)),
+        ...outside,
+      ];
 }
 
 /** One label names the area. Several name the edges, in order. */
