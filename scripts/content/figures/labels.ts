@@ -92,7 +92,7 @@ export function labelWidth(text: string, size = LABEL_SIZE): number {
   return width;
 }
 
-export interface LabelOptions {
+interface LabelOptions {
   /** A unit direction from the point to the label. Centred on it if absent. */
   side?: Point;
   /** The clear distance in px from the point, along `side`. */

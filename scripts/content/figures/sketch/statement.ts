@@ -122,10 +122,7 @@ export function keywordOf(line: SourceLine): string {
 }
 
 /** Reads a line, and refuses it if any part was left unread. */
-export function readLine<T>(
-  line: SourceLine,
-  read: (statement: Statement) => T,
-): T {
+function readLine<T>(line: SourceLine, read: (statement: Statement) => T): T {
   return atLine(line, () => {
     const statement = new Statement(line.text);
     const result = read(statement);
