@@ -1,0 +1,110 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import type { ContentIndex } from '../../src/types/content';
+import type { CourseSummary } from './compile/output';
+import { digest } from './digest';
+import { publishedCourses, ROOT } from './paths';
+import { runJobs } from './pool';
+
+/** Besides a course's own files, what decides its output. */
+const COMPILER = [
+  'package-lock.json',
+  'scripts/content',
+  'scripts/typeset',
+  'src/components/typeset/page',
+  'src/config/theme.ts',
+  'src/rules/ids.ts',
+  'src/rules/numberInput.ts',
+  'src/rules/precision.ts',
+];
+
+function digestOf(location: string): string {
+  return fs.statSync(location).isDirectory()
+    ? digest(
+        ...fs
+          .readdirSync(location)
+          .flatMap(name => [name, digestOf(path.join(location, name))]),
+      )
+    : digest(fs.readFileSync(location));
+}
+
+function write(file: string, text: string): void {
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  fs.writeFileSync(file, text);
+}
+
+function loaderSource(ids: string[]): string {
+  const entries = ids.map(
+    id => `  '${id}': () => import('./courses/${id}.json'),\n`,
+  );
+  return `export { default as index } from './index.json';
+export const loadTitles = () => import('./titles.json');
+export const loaders = {\n${entries.join('')}};\n`;
+}
+
+const LOADER_TYPES = `import type { ContentIndex, CourseContent } from '../../src/types/content';
+export const index: ContentIndex;
+export function loadTitles(): Promise<{ default: { titles: Record<string, string> } }>;
+export const loaders: Record<string, () => Promise<{ default: CourseContent }>>;
+`;
+
+/** Builds the published courses that changed, and returns their ids. */
+export async function buildContent(
+  contentDir: string,
+  outDir: string,
+): Promise<string[]> {
+  const compiler = digest(...COMPILER.map(it => digestOf(path.join(ROOT, it))));
+  const courses = publishedCourses(contentDir).map(target => {
+    const id = path.basename(target.dir);
+    const stamp = digest(compiler, digestOf(target.dir));
+    return {
+      id,
+      target,
+      file: path.join(outDir, 'courses', `${id}.json`),
+      summaryFile: path.join(outDir, 'summaries', `${id}.${stamp}.json`),
+    };
+  });
+
+  const stale = courses.filter(
+    it => !fs.existsSync(it.summaryFile) || !fs.existsSync(it.file),
+  );
+  const built = await runJobs(
+    'build',
+    stale.map(it => it.target),
+  );
+  built.forEach(({ json, summary }, at) => {
+    write(stale[at].file, json);
+    write(stale[at].summaryFile, JSON.stringify(summary));
+  });
+
+  const current = courses.flatMap(it => [it.file, it.summaryFile]);
+  for (const folder of new Set(current.map(file => path.dirname(file)))) {
+    fs.readdirSync(folder)
+      .map(name => path.join(folder, name))
+      .filter(file => !current.includes(file))
+      .forEach(file => fs.rmSync(file));
+  }
+
+  const summaries: CourseSummary[] = courses.map(it =>
+    JSON.parse(fs.readFileSync(it.summaryFile, 'utf8')),
+  );
+  const index: ContentIndex = {
+    version: digest(...courses.map(it => digestOf(it.file))).slice(0, 8),
+    courses: summaries.map(it => it.outline).sort((a, b) => a.order - b.order),
+  };
+  const shared = {
+    'index.json': JSON.stringify(index),
+    'titles.json': JSON.stringify({
+      titles: Object.assign({}, ...summaries.map(it => it.titles)),
+    }),
+    'glyphs.json': JSON.stringify(
+      Object.assign({}, ...summaries.map(it => it.glyphs)),
+    ),
+    'loaders.js': loaderSource(courses.map(it => it.id)),
+    'loaders.d.ts': LOADER_TYPES,
+  };
+  for (const [name, text] of Object.entries(shared)) {
+    write(path.join(outDir, name), text);
+  }
+  return stale.map(it => it.id);
+}

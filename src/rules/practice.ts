@@ -1,0 +1,20 @@
+import type { Question } from '../types/content';
+
+/**
+ * Questions like this one, in the order to offer them: the problem's other
+ * variants from the next row on, then the other problems of its skill.
+ */
+export function questionsLike(question: Question, all: Question[]): Question[] {
+  const variants = all.filter(it => it.problemId === question.problemId);
+  const at = variants.findIndex(it => it.id === question.id);
+  return [
+    ...variants.slice(at + 1),
+    ...variants.slice(0, at),
+    ...all.filter(
+      it =>
+        it.areaId === question.areaId &&
+        it.skill === question.skill &&
+        it.problemId !== question.problemId,
+    ),
+  ];
+}
