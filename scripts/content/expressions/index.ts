@@ -1,4 +1,4 @@
 export { evaluate, namesIn } from './evaluate';
 export { fill } from './fill';
 export { sameValue } from './sameValue';
-export { extend, scopeOf, type Row, type RowValue, type Scope } from './scope';
+export { extend, scopeOf, type Row, type Scope } from './scope';

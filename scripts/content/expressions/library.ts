@@ -24,7 +24,7 @@ import {
   sig,
 } from './format/numbers';
 import { formula } from './format/tex';
-import { list, math, real } from './math';
+import { list, math } from './math';
 import { circuit, parallel } from './routes/circuit';
 import { equal, everywhere, near, sameFn, unequal } from './routes/compare';
 import {
@@ -45,9 +45,10 @@ import {
 } from './routes/distributions';
 import { integrate } from './routes/integrate';
 import { limit, slope } from './routes/limits';
+import { ode } from './routes/ode';
 import { holds, type Fn } from './routes/sampling';
 import { argmax, argmin, root } from './routes/search';
-import { countOf, iterate, ode, sumOf } from './routes/stepping';
+import { countOf, iterate, sumOf } from './routes/stepping';
 import { extend, type Scope } from './scope';
 
 interface Context {
@@ -91,7 +92,7 @@ function onFunction(
 }
 
 function copyOf(items: unknown): number[] {
-  return list(items).map(real);
+  return [...list(items)] as number[];
 }
 
 const PLAIN: Record<string, Implementation> = {

@@ -1,7 +1,7 @@
 import { minus, numeral } from './format/digits';
 import { Formatted } from './format/formatted';
 
-export type RowValue = string | RowValue[];
+type RowValue = string | RowValue[];
 export type Row = Record<string, RowValue>;
 
 interface Binding {

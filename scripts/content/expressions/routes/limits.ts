@@ -12,34 +12,37 @@ const DEPTH = 4;
 const TOLERANCE = 1e-10;
 /** How many tolerances out a result may be when no better one comes. */
 const SLACK = 1e4;
-/** Not a round number, so that steps do not fall in with a period. */
+/** Not round numbers, so that steps do not fall in with a period. */
 const FIRST_STEP = Math.SQRT1_2;
+const APPROACH = 1.93;
 const SIDES: Record<string, number> = { left: -1, right: 1, '-1': -1, '1': 1 };
 
 /**
- * Richardson extrapolation of estimates made at halving steps, whose error is
- * a series in step^`order`. NaN if they do not settle.
+ * Richardson extrapolation of estimates whose leading error falls by `ratio`
+ * from each to the next. NaN if they do not settle.
  */
-function settle(estimates: Iterable<Estimate>, order: number): number {
+function settle(estimates: Iterable<Estimate>, ratio: number): number {
   let previous: number[] = [];
   let best = { value: NaN, error: Infinity };
   for (const { value: raw, noise } of estimates) {
     const row = [raw];
     previous.slice(0, DEPTH).forEach((coarser, k) => {
-      row.push(row[k] + (row[k] - coarser) / (2 ** (order * (k + 1)) - 1));
+      row.push(row[k] + (row[k] - coarser) / (ratio ** (k + 1) - 1));
     });
-    const error = Math.abs(row[DEPTH] - previous[DEPTH]);
+    // Two gaps, since an oscillating function can close either one by chance.
+    const error = Math.max(
+      Math.abs(row[DEPTH] - previous[DEPTH]),
+      Math.abs(row[DEPTH] - previous[DEPTH - 1]),
+    );
     const size = Math.abs(row[DEPTH]);
     const tolerance = TOLERANCE * size + noise;
     previous = row;
-    if (error < best.error && error <= SLACK * tolerance) {
+    const improves = error < best.error && error <= SLACK * tolerance;
+    if (improves) {
       best = { value: size <= 10 * error + noise ? 0 : row[DEPTH], error };
     }
     // Once the error grows again, rounding has taken over.
-    if (
-      (error === best.error && error <= tolerance) ||
-      error > 4 * best.error
-    ) {
+    if ((improves && error <= tolerance) || error > 50 * best.error) {
       break;
     }
   }
@@ -52,27 +55,29 @@ function* differences(f: Curve, x: number, order: number): Iterable<Estimate> {
   );
   const smallest = Math.max(1e-10 * Math.abs(x), 1e-24);
   let h = (FIRST_STEP * Math.max(Math.abs(x), 1)) / (order === 1 ? 16 : 1);
+  const sizes: number[] = [];
   for (; h > smallest; h /= 2) {
     const terms = factors.map((c, k) => c * f(x + (order / 2 - k) * h));
+    sizes.push(Math.max(...terms.map(Math.abs)));
     yield {
       value: terms.reduce((sum, term) => sum + term) / h ** order,
-      noise: (2e-15 * Math.max(...terms.map(Math.abs))) / h ** order,
+      noise: (2e-15 * Math.max(...sizes.slice(-DEPTH - 2))) / h ** order,
     };
   }
 }
 
 /** The derivative by central differences: NaN outside the domain. */
 export function slope(f: Fn, x: unknown, order: unknown = 1): number {
-  return settle(differences(curveOf(f), real(x), whole(order)), 2);
+  return settle(differences(curveOf(f), real(x), whole(order)), 4);
 }
 
-/** Points that close in on `x` from one side, halving the gap each time. */
+/** Points that close in on `x` from one side. */
 function approach(x: number, side: number): number[] {
   if (!Number.isFinite(x)) {
-    return integers(4, 200).map(k => Math.sign(x) * FIRST_STEP * 2 ** k);
+    return integers(4, 200).map(k => Math.sign(x) * FIRST_STEP * APPROACH ** k);
   }
   const gap = side * FIRST_STEP * (Math.abs(x) || 1);
-  return integers(0, x === 0 ? 200 : 44).map(k => x + gap / 2 ** k);
+  return integers(0, x === 0 ? 200 : 47).map(k => x + gap / APPROACH ** k);
 }
 
 /** Where heights that would not extrapolate are heading. */
@@ -96,14 +101,7 @@ function oneSided(f: Curve, x: number, side: number): number {
   const heights = approach(x, side).map(f);
   const scale = Math.min(Math.abs(heights.find(Number.isFinite) ?? 0), 1);
   const estimates = heights.map(value => ({ value, noise: TOLERANCE * scale }));
-  const settled = settle(estimates, 1);
-  // A squeezed oscillation extrapolates to something small, but not to 0.
-  const vanishes = heights
-    .slice(-6)
-    .every(y => Math.abs(y) < TOLERANCE * scale);
-  if (vanishes && Math.abs(settled) < 1e-3 * scale) {
-    return 0;
-  }
+  const settled = settle(estimates, APPROACH);
   return Number.isNaN(settled) ? trend(heights) : settled;
 }
 
