@@ -7,35 +7,50 @@ import { typesetSvg } from './mathjax';
 import { mapOutline, scaleOutline } from './outline';
 import { piecesOf, type Piece } from './pieces';
 
+interface Glyph {
+  id: string;
+  outline: string;
+  reach: [bottom: number, top: number];
+}
+
 /** The room for text in a tile on the narrowest phone. */
 const WIDEST_RUN_PX = 230;
 const PX_PER_UNIT = (STUDY_TEXT_SIZE * MATH_SCALE) / 1000;
 
+const measured = new Map<string, Glyph>();
+
 function length(units: number): number {
   return Math.round(units * MATH_SCALE) || 0;
+}
+
+/** A glyph is named by its shape, so that courses built apart agree. */
+function measure(path: string): Glyph {
+  const outline = scaleOutline(path, MATH_SCALE);
+  const hash = createHash('sha256').update(outline).digest('base64url');
+  const heights: number[] = [];
+  mapOutline(path, point => {
+    heights.push(point[1]);
+    return point;
+  });
+  return {
+    id: hash.slice(0, 6),
+    outline,
+    reach: [Math.min(...heights), Math.max(...heights)],
+  };
+}
+
+function glyphOf(path: string): Glyph {
+  const glyph = measured.get(path) ?? measure(path);
+  measured.set(path, glyph);
+  return glyph;
 }
 
 function heightsOf(mark: Mark): number[] {
   if ('rule' in mark) {
     return [mark.rule[1], mark.rule[3]];
   }
-  const heights: number[] = [];
-  mapOutline(mark.path, point => {
-    heights.push(mark.frame.y + point[1] * mark.frame.scaleY);
-    return point;
-  });
-  return heights;
-}
-
-/** A glyph is named by its shape, so that courses built apart agree. */
-function register(path: string, glyphs: GlyphTable): string {
-  const outline = scaleOutline(path, MATH_SCALE);
-  const id = createHash('sha256')
-    .update(outline)
-    .digest('base64url')
-    .slice(0, 6);
-  glyphs[id] = outline;
-  return id;
+  const { y, scaleY } = mark.frame;
+  return glyphOf(mark.path).reach.map(height => y + height * scaleY);
 }
 
 function flatten({ left, right, marks }: Piece, glyphs: GlyphTable): Formula {
@@ -57,7 +72,8 @@ function flatten({ left, right, marks }: Piece, glyphs: GlyphTable): Formula {
         length(top - bottom),
       ]);
     } else {
-      const id = register(mark.path, glyphs);
+      const { id, outline } = glyphOf(mark.path);
+      glyphs[id] = outline;
       const [x, y] = [length(mark.frame.x - left), length(-mark.frame.y)];
       const size = Math.round(mark.frame.scaleX * 1000);
       formula.glyphs.push(size === 1000 ? [id, x, y] : [id, x, y, size]);

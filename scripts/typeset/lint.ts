@@ -37,7 +37,9 @@ function judgeFormula(tex: string, displayMode: boolean): string | undefined {
     return undefined;
   } catch (error) {
     const message = error instanceof Error ? error.message : String(error);
-    return message.replace(/ at (position \d+|end of input):.*/s, '');
+    return message
+      .replace(/LaTeX-incompatible .*?'error': /, '')
+      .replace(/ at (position \d+|end of input):.*/s, '');
   }
 }
 

@@ -26,6 +26,7 @@ const macros = {
   mhchemlongleftarrow: '\\longleftarrow',
   mhchemlongleftrightarrow: '\\longleftrightarrow',
   mhchemlongrightleftharpoons: '\\rightleftharpoons',
+  mhchemlongleftrightarrows: '\\rightleftarrows',
   mhchemxrightarrow: '\\xrightarrow',
   mhchemxleftarrow: '\\xleftarrow',
 };

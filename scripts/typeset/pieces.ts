@@ -27,7 +27,7 @@ interface Term extends Piece {
 /** Up to five ems, a formula reads better whole. */
 const SHORT = 5000;
 const OPERATOR =
-  /^[=<>+−±∓×⋅÷,;:∈∉∝∣∧∨∩∪∖⊕⊗\u2190-\u21ff\u223c-\u228b\u27f5-\u27fc]+$/;
+  /^[=<>+−±∓×⋅÷,;:∈∉∝∧∨∩∪∖⊕⊗\u2190-\u21ff\u223c-\u228b\u27f5-\u27fc]+$/;
 const OPENING = /^[([{⟨⌊⌈]$/;
 const CLOSING = /^[)\]}⟩⌋⌉]$/;
 
@@ -35,7 +35,11 @@ function kindOf(node: Element): string {
   return node.getAttribute('data-mml-node') ?? '';
 }
 
+/** The characters on the line itself, leaving out scripts and labels. */
 function charactersOf(node: Element): string {
+  if (/^m(su[bp]|over|under)/.test(kindOf(node))) {
+    return charactersOf(node.children[0]);
+  }
   const codes = [...node.querySelectorAll('[data-c]')].map(glyph =>
     parseInt(glyph.getAttribute('data-c') ?? '', 16),
   );
@@ -67,7 +71,11 @@ function termsOf(svg: Element): Term[] {
     }
     let term = terms[terms.length - 1];
     if (mayBreak) {
-      term.right = frameOf(node, frame).x;
+      // An isotope's mass number stands to the left of its own box.
+      term.right = Math.min(
+        frameOf(node, frame).x,
+        ...marks.map(mark => ('rule' in mark ? mark.rule[0] : mark.frame.x)),
+      );
       term = { left: term.right, right: width, marks: [], depth: term.depth };
       terms.push(term);
     }
