@@ -54,14 +54,16 @@ export async function buildContent(
   outDir: string,
 ): Promise<string[]> {
   const compiler = digest(...COMPILER.map(it => digestOf(path.join(ROOT, it))));
+  const coursesDir = path.join(outDir, 'courses');
+  const summariesDir = path.join(outDir, 'summaries');
   const courses = publishedCourses(contentDir).map(target => {
     const id = path.basename(target.dir);
     const stamp = digest(compiler, digestOf(target.dir));
     return {
       id,
       target,
-      file: path.join(outDir, 'courses', `${id}.json`),
-      summaryFile: path.join(outDir, 'summaries', `${id}.${stamp}.json`),
+      file: path.join(coursesDir, `${id}.json`),
+      summaryFile: path.join(summariesDir, `${id}.${stamp}.json`),
     };
   });
 
@@ -78,7 +80,7 @@ export async function buildContent(
   });
 
   const current = courses.flatMap(it => [it.file, it.summaryFile]);
-  for (const folder of new Set(current.map(file => path.dirname(file)))) {
+  for (const folder of [coursesDir, summariesDir].filter(fs.existsSync)) {
     fs.readdirSync(folder)
       .map(name => path.join(folder, name))
       .filter(file => !current.includes(file))

@@ -54,9 +54,12 @@ export function readYaml<T>(file: string, schema: z.ZodType<T>): YamlFile<T> {
   }
 
   const { data, error } = schema.safeParse(document.toJS());
-  for (const { path, message } of error?.issues ?? []) {
+  for (const issue of error?.issues ?? []) {
+    const { path, message } = issue;
+    const stray = issue.code === 'unrecognized_keys' ? [issue.keys[0]] : [];
+    const line = lineOf([...path, ...stray]);
     const field = path.slice(-3).map(String).join('.');
-    faults.push({ file, line: lineOf(path), subject: field, cause: message });
+    faults.push({ file, line, subject: field, cause: message });
   }
   return { data, faults, lineOf };
 }

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { readText } from './readText';
 
 /** What learners' records may already refer to. */
 export interface Released {
@@ -14,7 +15,7 @@ export const releasedFile = (dir: string): string =>
 
 export function readReleased(dir: string): Released {
   return fs.existsSync(releasedFile(dir))
-    ? JSON.parse(fs.readFileSync(releasedFile(dir), 'utf8'))
+    ? JSON.parse(readText(releasedFile(dir)))
     : { ids: [], forms: {} };
 }
 

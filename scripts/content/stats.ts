@@ -32,14 +32,17 @@ export function countCourse(course: CompiledCourse, lines: LineTally): Counts {
 
 /** A table with a row for each course and one for them all. */
 export function statsTable(byCourse: [string, Counts][]): string {
-  const columns = Object.keys(byCourse[0]?.[1] ?? {});
+  const columns = [...new Set(byCourse.flatMap(([, row]) => Object.keys(row)))];
   const total = Object.fromEntries(
-    columns.map(it => [it, byCourse.reduce((n, [, row]) => n + row[it], 0)]),
+    columns.map(it => [
+      it,
+      byCourse.reduce((n, [, row]) => n + (row[it] ?? 0), 0),
+    ]),
   );
   const cell = (counts: Counts, column: string): string =>
     column === 'steps'
-      ? (counts.steps / counts.problems).toFixed(1)
-      : String(counts[column]);
+      ? (counts.problems ? counts.steps / counts.problems : 0).toFixed(1)
+      : String(counts[column] ?? 0);
   const rows = [
     ['course', ...columns],
     ...[...byCourse, [`all ${byCourse.length}`, total] as const].map(

@@ -41,10 +41,12 @@ export function checkFiller(course: CompiledCourse): Fault[] {
     ...explanationsOf(question),
   ]).filter(([, group]) => group.length > MOST_USES_OF_AN_EXPLANATION);
   return [
-    ...twins.map(([, [first, second]]) => ({
-      ...second.place,
-      cause: `is the same as ${first.id} once numbers are masked`,
-    })),
+    ...twins.flatMap(([, [first, ...copies]]) =>
+      copies.map(({ place }) => ({
+        ...place,
+        cause: `is the same as ${first.id} once numbers are masked`,
+      })),
+    ),
     ...stock.map(([text, group]) => ({
       ...group[0].place,
       cause: `${group.length} problems share the explanation "${text}"`,

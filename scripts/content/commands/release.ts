@@ -1,26 +1,15 @@
-import fs from 'node:fs';
-import { checkCourse } from '../checks';
-import { idsOf } from '../compile/output';
+import path from 'node:path';
 import type { Fault } from '../faults';
-import { addReleased } from '../released';
+import { publishCourse } from '../publish';
 import { named, runCommand } from './run';
 
 await runCommand(async names => {
   const refused: Fault[] = [];
   for (const { dir } of named(names)) {
-    const { course, faults } = await checkCourse(
-      { dir },
-      { releasing: true, java: true },
-    );
+    const faults = await publishCourse(dir);
     refused.push(...faults);
-    if (course && faults.length === 0) {
-      addReleased(dir, idsOf(course));
-      const settings = fs.readFileSync(course.place.file, 'utf8');
-      fs.writeFileSync(
-        course.place.file,
-        settings.replace(/^draft:.*\s*/m, ''),
-      );
-      console.log(`${course.id} is published.`);
+    if (faults.length === 0) {
+      console.log(`${path.basename(dir)} is published.`);
     }
   }
   return refused;

@@ -17,6 +17,8 @@ interface Candidate {
   fromEnd: number;
 }
 
+const isChoice = (it: Candidate): boolean => typeOf(it.problem) === 'choice';
+
 /** How many problems of the exam's types an area must hold. */
 export function examProblemsNeeded(exam: Exam, area: CompiledArea): number {
   return Math.max(
@@ -36,11 +38,23 @@ function hardest(area: CompiledArea, exam: Exam, count: number): Candidate[] {
   if (exam.choicePercent === undefined) {
     return ranked.slice(0, count);
   }
-  const choices = ranked.filter(it => typeOf(it.problem) === 'choice');
+  const choices = ranked.filter(isChoice);
   const others = ranked.filter(it => !choices.includes(it));
   const wanted = Math.round((count * exam.choicePercent) / 100);
   const taken = choices.slice(0, Math.max(wanted, count - others.length));
   return [...taken, ...others].slice(0, count);
+}
+
+/** Choices are dealt in turn across areas, so every form has the same mix. */
+function dealtTo(form: number, areas: CompiledArea[], exam: Exam): Candidate[] {
+  const hand: Candidate[] = [];
+  let turn = 0;
+  for (const area of areas) {
+    const pool = hardest(area, exam, FULL_FORMS * area.entry.examQuestions);
+    hand.push(...pool.filter((_, at) => (at + turn) % FULL_FORMS === form));
+    turn += pool.filter(isChoice).length;
+  }
+  return hand;
 }
 
 /** Easier first, areas mixed. Row 1 is what a lesson's first play shows. */
@@ -66,14 +80,7 @@ export function assembleForms(course: CompiledCourse): MockExamForm[] {
     id: `${course.id}.exam-${form + 1}`,
     courseId: course.id,
     timeLimitMin: exam.minutes,
-    questionIds: questionIds(
-      course.areas.flatMap((area, turn) =>
-        hardest(area, exam, FULL_FORMS * area.entry.examQuestions).filter(
-          (_candidate, at) => (at + turn) % FULL_FORMS === form,
-        ),
-      ),
-      2,
-    ),
+    questionIds: questionIds(dealtTo(form, course.areas, exam), 2),
   }));
   const byArea = (exam.areaForms ? course.areas : []).map(area => ({
     id: `${area.id}.exam`,

@@ -89,15 +89,16 @@ export function compileNumber(
       `the key ${answer} cannot be typed exactly; give decimals or significant`,
     );
   }
+  const unit = source.unit && fill(source.unit, scope, true);
   return {
     values,
     key: {
       type: 'number',
       answer,
-      tolerance: withoutNoise(toleranceOf(source, answer, scope)),
+      tolerance: withoutNoise(toleranceOf({ ...source, unit }, answer, scope)),
       answerText: answerTextOf(answer, precision),
       precision,
-      unit: source.unit && fill(source.unit, scope, true),
+      unit,
       slips: source.slips.map((slip, at) => ({
         value: slips[at],
         why: fill(slip.why, scope),
