@@ -38,7 +38,7 @@ lessons:
           print(14 / 2 + 1)  # 8.0
           ```
 
-          Python ignores everything after a `#`. We use these **comments** to show what a line prints.
+          A `#` outside quotes makes Python ignore the rest of that line. We use these **comments** to show what a line prints.
       - title: Full groups and leftovers
         text: |
           **Floor division**, `//`, divides and rounds down, so it counts full groups. The **remainder** operator, `%`, gives what is left over. With ints, both give ints.
@@ -402,7 +402,7 @@ lessons:
           | `int(2.9)` | `2` |
           | `int(-2.9)` | `-2` |
 
-          Given a float, `int()` cuts off the fraction. Given a string, it accepts only a whole number, so `int("2.9")` stops with a `ValueError`.
+          Given a float, `int()` cuts off the fraction. Given a string, it accepts only a whole number with no decimal point, so `int("2.9")` stops with a `ValueError`.
 
           A conversion never changes the variable that you pass in. To keep the result, assign it: `age = int(age)`.
     problems:

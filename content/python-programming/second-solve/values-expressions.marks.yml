@@ -1,0 +1,26 @@
+agreed:
+  - three-operators.2
+  - ways-to-divide.1
+  - divide-then-multiply.2
+  - fix-shared-bill.2
+  - minus-and-powers.1
+  - stopwatch-minutes.2
+  - dividing-a-negative.1
+  - price-changes-later.2
+  - score-updates.3
+  - four-conversions.1
+  - attempted-swap.3
+  - conversion-on-its-own.3
+  - digits-there-and-back.1
+  - rotate-three.1
+  - inside-the-braces.1
+  - build-area-program.1
+  - four-formats.3
+  - two-typed-numbers.1
+  - two-typed-numbers.2
+  - two-typed-numbers.3
+  - song-length.2
+  - checkout-order.1
+  - receipt-padding.2
+disagreed: []
+flagged: []
