@@ -297,7 +297,7 @@ lessons:
     cards:
       - title: Output units per input unit
         text: |
-          A derivative is a change in output divided by a change in input, so its unit is **output units per input unit**. Its sign says whether the output is rising or falling.
+          A derivative is the limit of a change in output divided by a change in input, so its unit is **output units per input unit**. Its sign says whether the output is rising or falling.
 
           Let $L(t)$ be a candle's length in centimeters after $t$ hours. Then $L(2) = 15$ says how long it is at 2 hours, and $L'(2) = -3$ says that it is shrinking at 3 cm per hour **at that instant**. It says nothing about the hours before.
       - title: A rate predicts a small change
@@ -526,7 +526,7 @@ lessons:
               Put $y = @{F}$. The rise still to come, divided by the rate, is the wait.
               $$t - @{T[4]} = \frac{@{F} - @{H[4]}}{@{m}} = @{w}\ \text{h}$$
               So $t = @{T[4] + w}$ h. The rise has been speeding up, and if that goes on the flood will come sooner.
-        takeaway: At the end of a table, the last two readings give the slope, and the last one anchors the tangent.
+        takeaway: At the end of a table, the last two readings estimate the slope, and the last one anchors the tangent.
       - id: trap-the-rate
         title: Bounding a rate from uneven readings
         skill: 4
@@ -814,7 +814,7 @@ lessons:
               $$\frac{h|h|}{h} = |h|$$
           - title: Let the step shrink from both sides
             text: |
-              Slopes stuck at $-1$ and $1$ never agree, which makes a corner. The slope $1/\sqrt[3]{h^2}$ grows without bound, so that tangent is vertical. Only $|h|$ has a limit, 0, which gives a level tangent.
+              For $\sqrt{h^2}$, the slopes stay at $-1$ and $1$ and never agree, which makes a corner. For $\sqrt[3]{h}$, they grow without bound, so the tangent is vertical. For $h|h|$, they approach 0 from both sides, which gives a level tangent.
         takeaway: An absolute value or a root is only a warning sign, and the difference quotient decides whether a derivative exists.
       - id: peak-from-slope-graph
         title: Working back from a slope graph

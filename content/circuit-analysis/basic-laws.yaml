@@ -497,7 +497,7 @@ lessons:
         steps:
           - title: Add the voltage drops around the loop
             text: |
-              Take a current $I$ clockwise. It rises through the left source, then drops across both resistors and the right source.
+              Take a current $I$ clockwise and walk that way. Count a voltage rise through the left source, then a drop across each resistor and the right source.
               $$-@{V1} + @{R1}I + @{R2}I + @{V2} = 0$$
           - title: Solve for the loop current
             text: |

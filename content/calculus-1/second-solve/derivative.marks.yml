@@ -1,0 +1,22 @@
+agreed:
+  - simplify-the-quotient.3
+  - tangent-from-graph.3
+  - reciprocal-derivation.2
+  - root-by-conjugate.2
+  - tangent-to-cubic.3
+  - limit-in-disguise.1
+  - units-of-rates.1
+  - cooling-statement.1
+  - central-difference.3
+  - pressure-on-a-climb.2
+  - river-forecast.3
+  - trap-the-rate.3
+  - rank-the-slopes.1
+  - spot-the-failures.3
+  - choose-the-slope-graph.1
+  - choose-the-slope-graph.2
+  - four-behaviors.1
+  - peak-from-slope-graph.3
+  - smooth-join.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - current-from-charge.3
+  - absorb-or-supply.1
+  - charge-with-reversal.1
+  - charging-energy.2
+  - power-balance.1
+  - energy-of-transient.3
+  - leftover-current.3
+  - ladder-resistance.2
+  - opposing-sources.3
+  - back-to-the-source.3
+  - jumper-wires.1
+  - dependent-source-loop.3
+  - three-way-split.3
+  - delta-to-wye.2
+  - loaded-divider.1
+  - bridge-at-null.3
+  - smallest-load.3
+  - bridge-resistance.2
+disagreed: []
+flagged: []
