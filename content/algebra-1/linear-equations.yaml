@@ -699,7 +699,7 @@ lessons:
         kind: chain
         variants:
           - {u: 9, v: 12, lead: 30}
-          - {u: 8, v: 12, lead: 45}
+          - {u: 10, v: 16, lead: 45}
           - {u: 12, v: 14, lead: 15}
         let:
           h: lead / 60

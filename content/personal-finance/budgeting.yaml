@@ -40,7 +40,7 @@ lessons:
         skill: 1
         variants:
           - {fixed: Rent set by a lease, varies: Groceries, rare: Yearly car registration, pay: Wages from a job}
-          - {fixed: Flat monthly gym fee, varies: Gas for daily driving, rare: A wedding gift, pay: Tips from customers}
+          - {fixed: Flat monthly gym fee, varies: Gas for daily driving, rare: Buying a wedding gift, pay: Tips from customers}
         prompt: |
           You are turning a bank statement into a monthly budget. Match each item to the part of the budget where it belongs.
         match:
@@ -239,7 +239,7 @@ lessons:
     cards:
       - title: A rule gives each dollar a job
         text: |
-          A budgeting rule splits take-home pay into shares. The **50/30/20 rule** gives 50% to needs, such as housing and groceries, 30% to wants, and 20% to savings. It is a starting point that you can adjust.
+          A budgeting rule splits take-home pay into shares. The **50/30/20 rule** gives 50% to needs, such as housing and groceries, 30% to wants, and 20% to savings or extra debt payments. It is a starting point that you can adjust.
 
           On take-home pay of \$1,800, the share for wants is
           $$0.30 \times \$1{,}800 = \$540$$
@@ -310,7 +310,7 @@ lessons:
           - text: '@{z3} oz for @{money(p3)}'
             why: At @{money(p3 / z3)} an ounce, it costs more than either bag sold by the pound.
           - text: '@{z4} oz for @{money(p4)}'
-            why: Its price tag is small, but @{money(p4 / z4)} an ounce is the highest of the four.
+            why: At @{money(p4 / z4)} an ounce, it has the highest unit price of the four.
         steps:
           - title: Put every size in the same unit
             text: |
@@ -374,7 +374,7 @@ lessons:
         skill: 3
         kind: chain
         variants:
-          - {net: 2700, rent: 1200, rest: 600, share: 60}
+          - {net: 2600, rent: 1200, rest: 600, share: 60}
           - {net: 3100, rent: 1350, rest: 520, share: 55}
           - {net: 2550, rent: 1250, rest: 710, share: 70}
         let:

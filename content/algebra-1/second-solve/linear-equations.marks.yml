@@ -1,0 +1,24 @@
+agreed:
+  - two-step.3
+  - subtracted-fraction.2
+  - lines-of-a-solution.1
+  - same-numbers.2
+  - subtracting-a-group.1
+  - missing-constant.1
+  - unknown-on-both-sides.2
+  - clear-decimals.1
+  - sum-of-two-fractions.1
+  - how-many-solutions.1
+  - how-many-solutions.2
+  - how-many-solutions.3
+  - how-many-solutions.4
+  - subtracted-numerator.3
+  - make-it-unsolvable.3
+  - kayak-rental.1
+  - solve-for-y.2
+  - trapezoid-base.1
+  - garden-fence.2
+  - catching-up.3
+  - break-even-formula.1
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - sort-the-lines.1
+  - month-balance.3
+  - monthly-set-aside.3
+  - paid-every-two-weeks.1
+  - cut-to-reach-goal.1
+  - room-for-wants.3
+  - rank-rice.1
+  - teaser-rate.1
+  - pay-for-apartment.2
+  - spoiled-bulk.2
+  - size-the-fund.2
+  - net-worth-list.3
+  - pay-down-card.1
+  - months-to-target.1
+  - year-of-changes.3
+  - cheaper-rent.3
+disagreed: []
+flagged: []
