@@ -1,45 +1,28 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { ReactElement } from 'react';
+import { bundledContent } from './src/catalogue/bundled';
+import { createCatalogue } from './src/catalogue/catalogue';
+import { Root } from './src/components/shell/Root';
+import { deviceClock } from './src/services/clock';
+import { haptic } from './src/services/haptics';
+import { createNetwork } from './src/services/network';
+import { createStorePurchase } from './src/services/purchase';
+import { createReminders } from './src/services/reminders';
+import { share } from './src/services/share';
+import type { Services } from './src/services/types';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
+const services: Services = {
+  catalogue: createCatalogue(bundledContent),
+  clock: deviceClock,
+  network: createNetwork(),
+  purchase: createStorePurchase(),
+  reminders: createReminders(),
+  openStorage: createAsyncStorage,
+  haptic,
+  share,
+  random: Math.random,
+};
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+export function App(): ReactElement {
+  return <Root services={services} />;
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

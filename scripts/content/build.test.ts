@@ -59,11 +59,16 @@ test('a build does only the work that changes call for', async t => {
       assert.deepEqual(courses[0].areas[0].lessons, [
         { id: 'mills.jars.one', title: 'Lesson one', problems: [['gate', 1]] },
       ]);
-      assert.match(read('titles.json'), /"mills.jars.gate":"About gate"/);
+      assert.match(
+        JSON.parse(read('parts/titles.json')).json,
+        /"mills.jars.gate":"About gate"/,
+      );
       assert.notEqual(read('glyphs.json'), '{}');
       assert.deepEqual(
-        read('loaders.js').match(/(?<=courses\/)[\w.]+/g),
-        list('courses'),
+        read('loaders.js')
+          .match(/(?<=parts\/)[\w.]+/g)
+          ?.sort(),
+        list('parts'),
       );
     },
   );
@@ -88,7 +93,10 @@ test('a build does only the work that changes call for', async t => {
       fs.rmSync(path.join(content, 'docks'), { recursive: true });
       await build();
       assert.deepEqual(list('courses'), ['mills.json']);
-      assert.doesNotMatch(read('loaders.js') + read('titles.json'), /docks/);
+      assert.doesNotMatch(
+        read('loaders.js') + read('parts/titles.json') + list('parts'),
+        /docks/,
+      );
       put('mills', { draft: 'true' });
       await build();
       assert.deepEqual([...list('courses'), ...list('summaries')], []);

@@ -3,12 +3,14 @@ import path from 'node:path';
 import type { ContentIndex } from '../../src/types/content';
 import type { CourseSummary } from './compile/output';
 import { digest } from './digest';
+import { loaderFiles, packPart } from './parts';
 import { publishedCourses, ROOT } from './paths';
 import { runJobs } from './pool';
 
 /** Besides a course's own files, what decides its output. */
 const COMPILER = [
   'package-lock.json',
+  'scripts/ascii.ts',
   'scripts/content',
   'scripts/typeset',
   'src/components/typeset/page',
@@ -33,21 +35,6 @@ function write(file: string, text: string): void {
   fs.writeFileSync(file, text);
 }
 
-function loaderSource(ids: string[]): string {
-  const entries = ids.map(
-    id => `  '${id}': () => import('./courses/${id}.json'),\n`,
-  );
-  return `export { default as index } from './index.json';
-export const loadTitles = () => import('./titles.json');
-export const loaders = {\n${entries.join('')}};\n`;
-}
-
-const LOADER_TYPES = `import type { ContentIndex, CourseContent } from '../../src/types/content';
-export const index: ContentIndex;
-export function loadTitles(): Promise<{ default: { titles: Record<string, string> } }>;
-export const loaders: Record<string, () => Promise<{ default: CourseContent }>>;
-`;
-
 /** Builds the published courses that changed, and returns their ids. */
 export async function buildContent(
   contentDir: string,
@@ -56,6 +43,9 @@ export async function buildContent(
   const compiler = digest(...COMPILER.map(it => digestOf(path.join(ROOT, it))));
   const coursesDir = path.join(outDir, 'courses');
   const summariesDir = path.join(outDir, 'summaries');
+  const partsDir = path.join(outDir, 'parts');
+  const partFile = (name: string): string =>
+    path.join(partsDir, `${name}.json`);
   const courses = publishedCourses(contentDir).map(target => {
     const id = path.basename(target.dir);
     const stamp = digest(compiler, digestOf(target.dir));
@@ -74,36 +64,46 @@ export async function buildContent(
     'build',
     stale.map(it => it.target),
   );
-  built.forEach(({ json, summary }, at) => {
+  built.forEach(({ json, parts, summary }, at) => {
+    Object.entries(parts).forEach(([name, part]) =>
+      write(partFile(name), part),
+    );
     write(stale[at].file, json);
     write(stale[at].summaryFile, JSON.stringify(summary));
   });
 
-  const current = courses.flatMap(it => [it.file, it.summaryFile]);
-  for (const folder of [coursesDir, summariesDir].filter(fs.existsSync)) {
+  const summaries: CourseSummary[] = courses.map(it =>
+    JSON.parse(fs.readFileSync(it.summaryFile, 'utf8')),
+  );
+  const partNames = summaries
+    .flatMap(({ outline }) => [outline, ...outline.areas].map(it => it.id))
+    .concat('titles');
+  const current = [
+    ...courses.flatMap(it => [it.file, it.summaryFile]),
+    ...partNames.map(partFile),
+  ];
+  for (const folder of [coursesDir, summariesDir, partsDir].filter(
+    fs.existsSync,
+  )) {
     fs.readdirSync(folder)
       .map(name => path.join(folder, name))
       .filter(file => !current.includes(file))
       .forEach(file => fs.rmSync(file));
   }
 
-  const summaries: CourseSummary[] = courses.map(it =>
-    JSON.parse(fs.readFileSync(it.summaryFile, 'utf8')),
-  );
   const index: ContentIndex = {
     version: digest(...courses.map(it => digestOf(it.file))).slice(0, 8),
     courses: summaries.map(it => it.outline).sort((a, b) => a.order - b.order),
   };
   const shared = {
     'index.json': JSON.stringify(index),
-    'titles.json': JSON.stringify({
-      titles: Object.assign({}, ...summaries.map(it => it.titles)),
-    }),
+    'parts/titles.json': packPart(
+      Object.assign({}, ...summaries.map(it => it.titles)),
+    ),
     'glyphs.json': JSON.stringify(
       Object.assign({}, ...summaries.map(it => it.glyphs)),
     ),
-    'loaders.js': loaderSource(courses.map(it => it.id)),
-    'loaders.d.ts': LOADER_TYPES,
+    ...loaderFiles(partNames),
   };
   for (const [name, text] of Object.entries(shared)) {
     write(path.join(outDir, name), text);

@@ -1,15 +1,20 @@
 import { compileOrThrow } from './compile/course';
 import { contentOf, type CourseSummary, summaryOf } from './compile/output';
 import type { Fault } from './faults';
+import { partsOf } from './parts';
 import type { Target } from './paths';
 import { countCourse, type Counts } from './stats';
 
-export async function build(
-  target: Target,
-): Promise<{ json: string; summary: CourseSummary }> {
+export async function build(target: Target): Promise<{
+  json: string;
+  parts: Record<string, string>;
+  summary: CourseSummary;
+}> {
   const course = await compileOrThrow(target);
+  const content = contentOf(course);
   return {
-    json: JSON.stringify(contentOf(course)),
+    json: JSON.stringify(content),
+    parts: partsOf(content),
     summary: summaryOf(course),
   };
 }

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 import { MATH_SCALE } from '../../src/components/typeset/page/formula';
 import { colors, fonts, radius, STUDY_TEXT_SIZE } from '../../src/config/theme';
+import { toAscii } from '../ascii';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 const SOURCE = './src/components/typeset/page';
@@ -59,10 +60,7 @@ async function bundleScript(): Promise<string> {
     format: 'iife',
   });
   // esbuild escapes strings but leaves regular expressions as they are.
-  return script.replace(
-    /[\u0080-\uffff]/g,
-    unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
+  return toAscii(script);
 }
 
 function bundleStyles(): Promise<string> {
@@ -85,10 +83,7 @@ function bundleStyles(): Promise<string> {
   });
 }
 
-/**
- * The typeset page as one string that needs no network. It is ASCII, which
- * Hermes stores in one byte a character instead of two.
- */
+/** The typeset page as one ASCII string that needs no network. */
 export async function buildPage(): Promise<string> {
   const [script, styles] = await Promise.all([bundleScript(), bundleStyles()]);
   const hash = createHash('sha256').update(script).digest('base64');

@@ -2,6 +2,7 @@ import type { Field } from '../types/content';
 
 export const colors = {
   night: '#1E1B4B',
+  deep: '#15133A',
   sheet: '#1E1E2E',
   card: '#1E1E2E',
   raised: '#2B2B42',
@@ -12,6 +13,7 @@ export const colors = {
   scrim: 'rgba(6,5,20,0.78)',
   text: '#F5F5FF',
   muted: '#C3C5E0',
+  faint: '#9092B4',
   ink: '#1E1B4B',
   accent: '#C4B5FD',
   reward: '#FBBF24',
@@ -39,6 +41,12 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 12, md: 16, lg: 18, sheet: 28 } as const;
 
 export const MIN_TARGET = 44;
+
+/** The widest that a column of content grows on a tablet. */
+export const COLUMN_WIDTH = 640;
+
+/** Bars that cannot scroll stop growing here, to leave room for the page. */
+export const PINNED_TEXT_SCALE = 1.3;
 
 export interface World {
   gradient: [string, string, string];

@@ -27,7 +27,9 @@ export function lessonStates(
   progress: Table<LessonProgress>,
   unlocked: boolean,
 ): LessonState[] {
-  const done = area.lessons.map(lesson => progress[lesson.id]?.completed === true);
+  const done = area.lessons.map(
+    lesson => progress[lesson.id]?.completed === true,
+  );
   return done.map((isDone, at) => {
     if (!isEntitled(course, [area.id], unlocked)) {
       return 'paid';

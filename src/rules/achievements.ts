@@ -15,7 +15,10 @@ export interface Goal {
   target: number;
 }
 
-export function goalsReached(goals: readonly Goal[], measures: Measures): string[] {
+export function goalsReached(
+  goals: readonly Goal[],
+  measures: Measures,
+): string[] {
   return goals
     .filter(goal => (measures[goal.measure] ?? 0) >= goal.target)
     .map(goal => goal.id);

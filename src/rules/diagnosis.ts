@@ -16,7 +16,13 @@ export type Diagnosis =
   | { kind: 'sign' }
   | { kind: 'powerOfTen'; power: number }
   | { kind: 'rounding' }
-  | { kind: 'misplaced'; place: number; given: string; wanted: string; why: string }
+  | {
+      kind: 'misplaced';
+      place: number;
+      given: string;
+      wanted: string;
+      why: string;
+    }
   | { kind: 'mismatched'; pairs: WrongPair[] };
 
 interface WrongPair {
@@ -28,7 +34,9 @@ interface WrongPair {
 
 /** Whether `typed` is `value`, give or take the rounding that was asked for. */
 function shows(typed: number, value: number, key: NumberKey): boolean {
-  const rounding = key.precision ? 10 ** lastPlace(value, key.precision) / 2 : 0;
+  const rounding = key.precision
+    ? 10 ** lastPlace(value, key.precision) / 2
+    : 0;
   const inexact = key.precision || Number(value.toPrecision(8)) !== value;
   const size = Math.abs(value);
   const allowed = Math.max(
@@ -49,7 +57,9 @@ function matchingSlip(typed: number, key: NumberKey): Slip | undefined {
 function isRoundedKey(typed: number, key: NumberKey): boolean {
   const digits = typed.toExponential().replace(/e.*|\D/g, '').length;
   const place = lastPlace(typed, { significant: digits });
-  const wanted = key.precision ? lastPlace(key.answer, key.precision) : -Infinity;
+  const wanted = key.precision
+    ? lastPlace(key.answer, key.precision)
+    : -Infinity;
   return (
     digits >= LEAST_TELLING_DIGITS &&
     place > wanted &&
@@ -77,7 +87,10 @@ function diagnoseNumber(value: Fraction, key: NumberKey): Diagnosis | null {
 }
 
 /** What went wrong in a wrong answer, or null when the answer does not show. */
-export function diagnose(key: AnswerKey, answer: Answer | null): Diagnosis | null {
+export function diagnose(
+  key: AnswerKey,
+  answer: Answer | null,
+): Diagnosis | null {
   if (gradeAnswer(key, answer) !== 'wrong') {
     return null;
   }
@@ -101,7 +114,10 @@ export function diagnose(key: AnswerKey, answer: Answer | null): Diagnosis | nul
       wanted: right,
       why: key.reasons[at],
     }));
-    return { kind: 'mismatched', pairs: pairs.filter(it => it.given !== it.wanted) };
+    return {
+      kind: 'mismatched',
+      pairs: pairs.filter(it => it.given !== it.wanted),
+    };
   }
   if (key.type === 'number' && answer?.type === 'number') {
     const reading = readNumber(answer.typed, key.unit);

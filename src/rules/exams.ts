@@ -26,9 +26,10 @@ export function scoreByArea(
   }));
 }
 
-export function totalScore(exam: ExamSession): { correct: number; total: number } {
-  return {
-    correct: exam.areaScores.reduce((sum, area) => sum + area.correct, 0),
-    total: exam.questionIds.length,
-  };
+export function totalScore(
+  exam: ExamSession,
+): Record<'correct' | 'total' | 'share', number> {
+  const correct = exam.areaScores.reduce((sum, area) => sum + area.correct, 0);
+  const total = exam.questionIds.length;
+  return { correct, total, share: correct / Math.max(1, total) };
 }

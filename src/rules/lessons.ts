@@ -41,5 +41,7 @@ export function courseProgress(
   progress: Table<LessonProgress>,
 ): number {
   const lessons = course.areas.flatMap(area => area.lessons);
-  return lessons.filter(it => progress[it.id]?.completed).length / lessons.length;
+  return (
+    lessons.filter(it => progress[it.id]?.completed).length / lessons.length
+  );
 }

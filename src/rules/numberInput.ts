@@ -19,8 +19,12 @@ export type NumberReading =
 
 const POWER = /^(.*?) ?(?:e ?|[x×*·] ?10 ?(?:\^|\*\*) ?)\(?([+-]?\d+)\)?$/i;
 const MIXED = /^([+-]?)(\d+) (\d+)\/(\d+)$/;
-const UNFINISHED =
-  /^[+-]?[.,]?$|^[+-]?[\d., ]*[\d.] ?(?:\/[+-]?\.?|e[+-]?|[x×*·] ?(?:10?(?:\^[+-]?)?)?)$|^[+-]?\d+ \d{1,2}$/i;
+const UNFINISHED = [
+  /^[+-]?[.,]?$/,
+  /^[+-]?[\d., ]+(\/[+-]?\.?|e[+-]?)$/i,
+  /^(?!0x)[+-]?[\d., ]+[x×*·] ?(10?(\^[+-]?)?)?$/i,
+  /^[+-]?\d+ \d{1,2}$/,
+];
 
 /** Ways to write a decimal, as whole part and decimals. The first fit wins. */
 const DECIMAL_FORMS = [
@@ -54,10 +58,12 @@ function isUnit(text: string, unit: string): boolean {
 }
 
 function withoutUnit(text: string, unit: string): string {
-  if (isUnit(text.slice(-unit.length), unit)) {
+  if (unit && isUnit(text.slice(-unit.length), unit)) {
     return text.slice(0, -unit.length).trim();
   }
-  return unit.startsWith('$') ? text.replace(/^([+-]?)\$ ?/, '$1') : text;
+  return unit.startsWith('$')
+    ? withoutUnit(text.replace(/^([+-]?)\$ ?/, '$1'), unit.slice(1))
+    : text;
 }
 
 function plainDecimal(text: string): string | null {
@@ -119,15 +125,15 @@ function readDecimal(text: string): NumberReading {
  * Reads a number as people type it. `plain` is the same number without
  * grouping or unit, so that the field can show how it was understood.
  */
-export function readNumber(typed: string, unit?: string): NumberReading {
+export function readNumber(typed: string, unit = ''): NumberReading {
   if (typed.trim().length > MAX_TYPED_LENGTH) {
     return { cause: 'tooLong' };
   }
-  const text = unit ? withoutUnit(tidy(typed), tidy(unit)) : tidy(typed);
+  const text = withoutUnit(tidy(typed), tidy(unit));
   if (text === '') {
     return { cause: 'empty' };
   }
-  if (UNFINISHED.test(text)) {
+  if (UNFINISHED.some(form => form.test(text))) {
     return { cause: 'unfinished' };
   }
   return text.includes('/') ? readFraction(text) : readDecimal(text);

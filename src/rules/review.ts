@@ -29,7 +29,9 @@ function restart(questionId: string, tenths: number, today: Day): ReviewItem {
 }
 
 function grow(item: ReviewItem, today: Day): ReviewItem | null {
-  const intervalDays = Math.floor((item.intervalDays * tenthsOf(item) + 5) / 10);
+  const intervalDays = Math.floor(
+    (item.intervalDays * tenthsOf(item) + 5) / 10,
+  );
   const reps = item.reps + 1;
   if (reps >= RETIRING_REPS && intervalDays >= RETIRING_INTERVAL) {
     return null;
@@ -54,7 +56,11 @@ export function scheduleReview(
   }
   return correct
     ? grow(item, today)
-    : restart(questionId, Math.max(LEAST_EASE, tenthsOf(item) - EASE_LOSS), today);
+    : restart(
+        questionId,
+        Math.max(LEAST_EASE, tenthsOf(item) - EASE_LOSS),
+        today,
+      );
 }
 
 /** Zero or less when due. A date written under a wrong clock is due now. */

@@ -12,7 +12,8 @@ interface Entry {
 }
 
 function choose(due: Entry[]): ReviewItem[] {
-  const missedAt = (entry: Entry): number => Date.parse(entry.miss?.missedAt ?? '');
+  const missedAt = (entry: Entry): number =>
+    Date.parse(entry.miss?.missedAt ?? '');
   const fresh = due
     .filter(entry => entry.miss?.reviewed === false)
     .sort((a, b) => missedAt(b) - missedAt(a))
@@ -33,7 +34,8 @@ function interleave(questionIds: string[]): string[] {
   let lastArea = '';
   const differs = (id: string): boolean => areaIdOf(id) !== lastArea;
   const crowds = (id: string): boolean =>
-    left.filter(other => areaIdOf(other) === areaIdOf(id)).length * 2 > left.length;
+    left.filter(other => areaIdOf(other) === areaIdOf(id)).length * 2 >
+    left.length;
   while (left.length > 0) {
     const others = left.filter(differs);
     const next = others.find(crowds) ?? others[0] ?? left[0];
@@ -44,7 +46,10 @@ function interleave(questionIds: string[]): string[] {
 }
 
 /** The very question missed, then each other variant in turn. */
-function variantToAsk({ questionId, reps }: ReviewItem, variants: number): string {
+function variantToAsk(
+  { questionId, reps }: ReviewItem,
+  variants: number,
+): string {
   const row = ((rowOf(questionId) - 1 + reps) % variants) + 1;
   return questionIdOf(problemIdOf(questionId), row);
 }

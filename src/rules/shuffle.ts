@@ -34,3 +34,7 @@ export function dealOrder(key: AnswerKey, seed: number): number[] {
   } while (key.type !== 'choice' && order.every((item, at) => item === at));
   return order;
 }
+
+export function newSeed(random: () => number): number {
+  return Math.floor(random() * 2 ** 30);
+}

@@ -138,11 +138,14 @@ export interface MockExamForm {
   timeLimitMin: number;
 }
 
-export interface CourseContent {
-  course: Course;
-  areas: KnowledgeArea[];
+export interface AreaContent {
   lessons: Lesson[];
   questions: Question[];
+}
+
+export interface CourseContent extends AreaContent {
+  course: Course;
+  areas: KnowledgeArea[];
   examForms: MockExamForm[];
 }
 

@@ -41,7 +41,7 @@ function repeatsKey(source: ProblemSource, verify: string): boolean {
 function checkVerify(
   source: ProblemSource,
   verify: string,
-  { row, values: [key, ...wrong] }: CompiledVariant,
+  { row, scope, values: [key, ...wrong] }: CompiledVariant,
 ): Causes {
   const borrowed = namesIn(verify).filter(
     name => name !== 'answer' && name in source.let && !(name in row),
@@ -49,8 +49,17 @@ function checkVerify(
   if (borrowed.length > 0) {
     return [`verify reads ${borrowed.join(', ')} from let`];
   }
-  const accepts = (value: unknown): boolean =>
-    evaluate(verify, extend(scopeOf(row), 'answer', value)) === true;
+  const accepts = (value: unknown): boolean => {
+    // A symbolic option such as "m*x" brings the let values that it names.
+    const named = (typeof value === 'string' && value.match(/\w+/g)) || [];
+    const known = named
+      .filter(name => Object.hasOwn(source.let, name))
+      .reduce(
+        (it, name) => extend(it, name, evaluate(name, scope)),
+        scopeOf(row),
+      );
+    return evaluate(verify, extend(known, 'answer', value)) === true;
+  };
   return [
     repeatsKey(source, verify) && "verify only repeats the key's own formula",
     !accepts(key) && `verify rejects the key ${key}`,

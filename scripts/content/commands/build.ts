@@ -1,3 +1,4 @@
+import { writeLicenses } from '../../licenses';
 import { writePage } from '../../typeset/buildPage';
 import { buildContent } from '../build';
 import { BUILT_DIR, CONTENT_DIR } from '../paths';
@@ -8,5 +9,6 @@ await runCommand(async () => {
     buildContent(CONTENT_DIR, BUILT_DIR),
     writePage(),
   ]);
+  writeLicenses();
   console.log(`Content is up to date (courses rebuilt: ${built.length}).`);
 });

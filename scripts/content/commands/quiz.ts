@@ -8,7 +8,7 @@ import { printQuestion, quizQuestions } from '../secondSolve/paper';
 import { named, runCommand } from './run';
 
 const HOW_TO_ANSWER = `Write one line for each question: "<name>: <answer>", then "# <doubt>" if you have one.
-An answer is a number; a letter (choice); the letters first to last (order); the letters
+An answer is a number; a letter (choice); the letters first to last, as in BDCA (order); the letters
 for 1, 2, 3 and so on (match); or "?" when the question cannot be answered.`;
 
 await runCommand(async names => {

@@ -1,5 +1,5 @@
 import type { Card, GlyphTable, Question } from '../../../src/types/content';
-import type { Row } from '../expressions';
+import type { Row, Scope } from '../expressions';
 import type { Fault, Place } from '../faults';
 import type {
   AreaEntry,
@@ -10,6 +10,8 @@ import type {
 
 export interface CompiledVariant {
   row: Row;
+  /** The row and its `let` values. */
+  scope: Scope;
   question: Question;
   /** What `verify` is shown: the key first, then each wrong option or slip. */
   values: unknown[];

@@ -82,6 +82,7 @@ export async function compileVariant(
 
   return {
     row,
+    scope,
     values,
     glyphs,
     question: {

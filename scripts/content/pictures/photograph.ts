@@ -10,7 +10,7 @@ import type { Panel } from './panels';
 /** The text width of a question card on a 360 dp phone. */
 const TEXT_WIDTH = 304;
 const COLUMNS = 4;
-const PANELS_PER_PICTURE = 12;
+const ROWS_OF_FIGURES = 3;
 
 const SHEET = `<body style="margin:0;width:max-content;background:${colors.night};color:${colors.muted};font:13px sans-serif;display:grid;grid-template-columns:repeat(${COLUMNS},auto);align-items:start">
 <style>figure{margin:6px;padding:${space.lg}px;border-radius:18px;background:${colors.card}}iframe{display:block;border:0;width:${TEXT_WIDTH}px}</style>`;
@@ -23,6 +23,8 @@ export async function photograph(
   if (panels.length === 0) {
     return [];
   }
+  const onlyFigures = panels.every(panel => panel.blocks.length === 1);
+  const perPicture = COLUMNS * (onlyFigures ? ROWS_OF_FIGURES : 1);
   const html = await buildPage();
   const browser = await chromium.launch({ executablePath: ensureChromium() });
   const files: string[] = [];
@@ -33,8 +35,8 @@ export async function photograph(
       if (type === 'ready') postMessage(frameElement.dataset.request, '*');
       else frameElement.height = height;
     } }`);
-    for (let from = 0; from < panels.length; from += PANELS_PER_PICTURE) {
-      const frames = panels.slice(from, from + PANELS_PER_PICTURE).map(
+    for (let from = 0; from < panels.length; from += perPicture) {
+      const frames = panels.slice(from, from + perPicture).map(
         ({ caption, ...text }): TypesetRequest => ({
           ...text,
           id: caption,

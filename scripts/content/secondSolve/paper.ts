@@ -18,7 +18,7 @@ export function quizQuestions(area: CompiledArea): Question[] {
 
 function wanted({ precision, unit }: NumberKey): string {
   const digits = Object.entries(precision ?? {}).map(
-    ([how, n]) => `${n} ${how}`,
+    ([how, n]) => `${how}: ${n}`,
   );
   return [digits[0] ?? 'exact', unit && `in ${unit}`]
     .filter(Boolean)

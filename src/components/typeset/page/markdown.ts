@@ -5,6 +5,10 @@ import { renderFormula } from './formula';
 
 const FIGURE_SOURCE = /^figure:(.+)$/;
 
+/** The space before a unit, after a number or at the start of a run of text. */
+const BEFORE_UNIT =
+  /(^|\d) (?=[pnµμmckMG]?(?:[msgLVAWJNCFHTKΩ]|Hz|Pa|VA|eV|mol|°[CF]|ft|lb|rad|min|h)(?![\w']))/g;
+
 /** The one markdown dialect, shared by the page, the checks and the tiles. */
 export function createParser(): MarkdownIt {
   const markdown = new MarkdownIt({ html: false, linkify: false });
@@ -25,6 +29,8 @@ export function createParser(): MarkdownIt {
       },
     });
 
+  markdown.renderer.rules.text = (tokens, index) =>
+    escapeHtml(tokens[index].content).replace(BEFORE_UNIT, '$1\u00a0');
   markdown.renderer.rules.image = (tokens, index, _, figures: Figures) => {
     const image = tokens[index];
     const alt = escapeHtml(markdown.utils.unescapeAll(image.content));

@@ -1,0 +1,69 @@
+import { type ReactElement, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../../config/theme';
+import { useWorld } from '../../hooks/useActiveCourse';
+import { useServices } from '../../hooks/useServices';
+import { totalScore } from '../../rules/exams';
+import type { ExamSession } from '../../types/records';
+import { AppText } from '../common/AppText';
+import { percentOf } from '../common/format';
+import { layout } from '../common/layout';
+import { Section } from '../common/Section';
+import { AreaBar } from '../progress/AreaBar';
+
+interface ScoreSummaryProps {
+  exam: ExamSession;
+}
+
+/** The areas that fit on the first screen are drawn first. */
+const FIRST_AREAS = 5;
+
+export function ScoreSummary({ exam }: ScoreSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { accent } = useWorld();
+  const course = useServices().catalogue.course(exam.formId);
+  const { share, ...score } = totalScore(exam);
+  const areas = (course?.areas ?? []).flatMap(({ id, title }) =>
+    exam.areaScores
+      .filter(it => it.areaId === id)
+      .map(it => ({ ...it, title })),
+  );
+  const shown = useDeferredValue(areas.length, FIRST_AREAS);
+  return (
+    <View style={layout.stack}>
+      <View style={[layout.sheet, styles.total, { borderColor: accent }]}>
+        <AppText centered variant="overline">
+          {course?.title}
+        </AppText>
+        <AppText variant="hero" color={accent}>
+          {t('common.percent', { value: percentOf(share) })}
+        </AppText>
+        <AppText variant="strong">{t('exam.score', score)}</AppText>
+      </View>
+      <Section title={t('exam.byArea')}>
+        {areas.slice(0, shown).map(({ areaId, ...area }) => (
+          <AreaBar key={areaId} {...area}>
+            <View style={styles.bar}>
+              <View
+                style={[
+                  styles.bar,
+                  {
+                    width: `${percentOf(area.correct / area.total)}%`,
+                    backgroundColor: accent,
+                  },
+                ]}
+              />
+            </View>
+          </AreaBar>
+        ))}
+      </Section>
+      <Section title={t('exam.questions')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { alignItems: 'center', gap: 2 },
+  bar: { height: 10, borderRadius: 5, backgroundColor: colors.glassLine },
+});

@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+import { colors } from '../../config/theme';
+import { useForecast } from '../../hooks/useForecast';
+import { useLoaded } from '../../hooks/useLoaded';
+import { useNotebook } from '../../hooks/useNotebook';
+import { useServices } from '../../hooks/useServices';
+import { useAppSelector } from '../../hooks/useStore';
+import { courseIdOf, problemIdOf } from '../../rules/ids';
+import { selectLearnedCount } from '../../store/selectors';
+import { DayChart } from '../common/DayChart';
+import { Dock } from '../common/Dock';
+import { grouped } from '../common/format';
+import { Header } from '../common/Header';
+import { layout } from '../common/layout';
+import { Message } from '../common/Message';
+import { Screen } from '../common/Screen';
+import { Section } from '../common/Section';
+import { Totals } from '../common/Totals';
+import { Waiting } from '../common/Waiting';
+import { Filter } from './Filter';
+import { MissRow } from './MissRow';
+import { ReviewButton } from './ReviewButton';
+
+export function NotebookScreen(): ReactElement {
+  const { t } = useTranslation();
+  const titles = useLoaded(useServices().catalogue.titles);
+  const { items, courses, areas, scope, setScope } = useNotebook();
+  const { due, waiting, byDay } = useForecast();
+  const learned = useAppSelector(selectLearnedCount);
+  const courseId = courseIdOf(scope);
+
+  const summary = (
+    <View style={layout.list}>
+      <Totals
+        items={[
+          {
+            label: t('notebook.due'),
+            value: grouped(due),
+            color: colors.reward,
+          },
+          { label: t('notebook.waiting'), value: grouped(waiting) },
+          {
+            label: t('review.learned'),
+            value: grouped(learned),
+            color: colors.right,
+          },
+        ]}
+      />
+      <Section title={t('notebook.forecast')}>
+        <DayChart
+          numbered
+          title={t('notebook.forecast')}
+          from={0}
+          values={byDay}
+        />
+      </Section>
+      {courses.length > 0 && (
+        <Section title={t('notebook.open')}>
+          <Filter
+            label={t('notebook.courseFilter')}
+            choices={[{ id: '', title: t('notebook.allCourses') }, ...courses]}
+            chosen={courseId}
+            onChoose={setScope}
+          />
+          {areas.length > 0 && (
+            <Filter
+              key={courseId}
+              label={t('notebook.areaFilter')}
+              choices={[
+                { id: courseId, title: t('notebook.allAreas') },
+                ...areas,
+              ]}
+              chosen={scope}
+              onChoose={setScope}
+            />
+          )}
+        </Section>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen>
+      <Header title={t('notebook.title')} />
+      <Dock
+        controls={
+          <View style={layout.row}>
+            <ReviewButton />
+          </View>
+        }
+      >
+        <FlatList
+          data={titles.value ? items : []}
+          keyExtractor={item => item.questionId}
+          renderItem={({ item }) => (
+            <MissRow
+              item={item}
+              title={titles.value?.[problemIdOf(item.questionId)] ?? ''}
+            />
+          )}
+          initialNumToRender={4}
+          windowSize={3}
+          tabIndex={0}
+          contentContainerStyle={[layout.page, layout.list]}
+          ListHeaderComponent={summary}
+          ListEmptyComponent={
+            titles.value ? (
+              <Message
+                icon="notebook-check-outline"
+                title={t('notebook.empty')}
+                hint={t('notebook.emptyHint')}
+              />
+            ) : (
+              <Waiting on={titles} />
+            )
+          }
+        />
+      </Dock>
+    </Screen>
+  );
+}

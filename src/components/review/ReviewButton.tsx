@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../../config/theme';
+import { useForecast } from '../../hooks/useForecast';
+import { useStartSession } from '../../hooks/useStartSession';
+import { useAppNavigation } from '../../navigation/routes';
+import { SESSION_SIZE } from '../../rules/reviewQueue';
+import { startReview } from '../../store/thunks/sessions';
+import { AppText } from '../common/AppText';
+import { layout } from '../common/layout';
+import { Touchable } from '../common/Touchable';
+
+/** Starts a review in one tap. With nothing due, it says when the next one is. */
+export function ReviewButton(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const start = useStartSession();
+  const { due, nextInDays } = useForecast();
+  const color = due > 0 ? colors.ink : undefined;
+  const note =
+    (due > SESSION_SIZE && t('review.backlog', { size: SESSION_SIZE })) ||
+    (due === 0 && nextInDays && t('review.next', { count: nextInDays })) ||
+    undefined;
+  return (
+    <Touchable
+      label={t('home.review', { due })}
+      accessibilityHint={note}
+      onPress={() =>
+        due > 0 ? start(startReview()) : navigation.navigate('Notebook')
+      }
+      style={[layout.center, styles.button, due > 0 && styles.due]}
+    >
+      <AppText centered variant="heading" color={color}>
+        {t('home.review', { due })}
+      </AppText>
+      {note !== undefined && (
+        <AppText centered variant="caption" color={color}>
+          {note}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    minHeight: 56,
+    padding: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.glass,
+  },
+  due: { backgroundColor: colors.reward },
+});

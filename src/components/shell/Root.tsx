@@ -1,0 +1,41 @@
+import { type ReactElement, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { colors } from '../../config/theme';
+import { ServicesContext } from '../../hooks/useServices';
+import { i18n } from '../../i18n';
+import type { Services } from '../../services/types';
+import { createStore } from '../../store/store';
+import { Launcher } from './Launcher';
+
+interface RootProps {
+  services: Services;
+}
+
+export function Root({ services }: RootProps): ReactElement {
+  const [store] = useState(() => createStore(services));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <Launcher />
+            </Provider>
+          </ServicesContext>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.night },
+});

@@ -1,0 +1,91 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radius, space } from '../../config/theme';
+import type { Answer } from '../../types/answers';
+import type { Question } from '../../types/content';
+import { speechOf, TileFace } from '../answers/TileFace';
+import { widestWord } from '../answers/widestWord';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { layout } from '../common/layout';
+import { answerLines } from './answerLines';
+
+interface AnswerSummaryProps {
+  title: string;
+  color: string;
+  question: Question;
+  answer: Answer | null;
+}
+
+/** Two short answers stand side by side; longer ones wrap to a row each. */
+const NARROW = 120;
+const WIDE = 240;
+const SHORT_TEXT = 30;
+const SHORT_LINE = 10;
+
+export function AnswerSummary({
+  title,
+  color,
+  question,
+  answer,
+}: AnswerSummaryProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const lines = answerLines(question, answer);
+  if (lines.length === 0) {
+    return null;
+  }
+  const words = lines
+    .map(line =>
+      line
+        .map(text => speechOf(question, text))
+        .join(` ${t('solution.pairsWith')} `),
+    )
+    .join('; ');
+  const short =
+    question.type !== 'match' &&
+    words.length <= SHORT_TEXT + lines.length * SHORT_LINE;
+  const least = short ? NARROW : WIDE;
+  const flexBasis =
+    Math.max(least, widestWord(question, lines.flat()) + space.xl) * fontScale;
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${title}: ${words}`}
+      style={[styles.summary, { flexBasis }]}
+    >
+      <AppText variant="overline" color={color}>
+        {title}
+      </AppText>
+      {lines.map((line, at) => (
+        <View key={at} style={layout.row}>
+          {question.type === 'order' && (
+            <AppText variant="label" color={color}>
+              {at + 1}
+            </AppText>
+          )}
+          {line.map((text, side) => (
+            <Fragment key={side}>
+              {side > 0 && <Icon name="arrow-right" size={16} color={color} />}
+              <TileFace question={question} text={text} />
+            </Fragment>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: space.xs,
+    padding: 10,
+    borderRadius: radius.sm,
+    backgroundColor: colors.shade,
+  },
+});
