@@ -24,7 +24,7 @@ lessons:
           The average leans toward the balance that lasted longer. That is why paying earlier in the cycle saves interest.
       - title: What moves a credit score
         text: |
-          A **credit score** estimates how likely you are to repay. **Payment history** matters most. Paying at least the minimum by the due date counts as on time, while a payment 30 or more days late can be reported and hurt for years.
+          A **credit score** estimates how likely you are to repay. **Payment history** matters most. Paying at least the minimum by the due date counts as on time. Any later can bring a late fee, and a payment 30 or more days late can be reported and hurt for years.
 
           Next comes **utilization**, your total card balances divided by your total limits. Owing \$600 on limits of \$4,000 is
           $$\$600 \div \$4{,}000 = 15\%$$
@@ -526,7 +526,7 @@ lessons:
     cards:
       - title: A small fee can be a huge rate
         text: |
-          Payday loans and cash advances quote a fee instead of a rate. To compare them with other debt, divide the cost by the amount borrowed, then multiply by the number of such periods in a year. An APR does not compound.
+          A payday loan quotes a fee, and a card's cash advance charges one on top of its interest. To compare a fee with other debt, divide it by the amount borrowed, then multiply by the number of such periods in a year. An APR leaves out compounding.
 
           Paying \$10 to borrow \$200 for 10 days is 5% for the period.
           $$5\% \times \frac{365}{10} = 182.5\%$$

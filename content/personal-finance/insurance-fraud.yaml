@@ -24,17 +24,17 @@ lessons:
           Ask whose property was harmed, and how.
 
           - **Liability** pays other people for harm that you cause, up to a **limit**. You owe anything beyond it.
-          - **Collision** repairs your own car after it hits a vehicle or an object.
-          - **Comprehensive** covers your own car for other losses, such as theft, fire and weather.
+          - **Collision** repairs your own car after a crash with a vehicle or an object, or a rollover.
+          - **Comprehensive** covers your own car for other losses, such as theft, fire, hail, flood or hitting an animal.
 
           Collision and comprehensive pay no more than the car was worth. They also subtract a **deductible**, the part of each loss that you bear yourself.
       - title: Sharing a medical bill
         text: |
-          A health plan splits each year's covered bills into three layers. You pay everything up to the **deductible**. After that you pay a percent, called **coinsurance**. Once your payments, deductible included, reach the **out-of-pocket maximum**, the plan pays the rest. Premiums do not count toward it.
+          A health plan splits each year's covered bills from providers in its **network** into three layers. You pay everything up to the **deductible**. After that you pay a percent, called **coinsurance**. Once your payments, deductible included, reach the **out-of-pocket maximum**, the plan pays the rest. Premiums do not count toward it.
 
           With a \$1,000 deductible and 25% coinsurance, \$5,000 of bills costs you
           $$\begin{aligned} &\$1{,}000 + 0.25 \times \$4{,}000 \\ &= \$2{,}000 \end{aligned}$$
-          If the maximum is \$3,000, no year of covered bills can cost you more.
+          If the maximum is \$3,000, no year of those bills can cost you more. Care outside the network can.
         figures:
           - alt: What you pay rises dollar for dollar to 1,000, then more slowly until it reaches 3,000 at 9,000 dollars of bills, then stays flat.
             plot: |
@@ -92,7 +92,7 @@ lessons:
               why: Collision pays only for his own car, and only when it has crashed or overturned.
             - id: comprehensive
               text: Comprehensive
-              why: Despite its name, it covers only losses to his own car that are not crashes, such as theft or hail.
+              why: Despite its name, it covers only his own car, for losses such as theft or hail, and not for a crash with a vehicle or an object.
             - id: liability
               text: Liability
               why: Liability pays other people for harm that he causes. It never repairs his own car.
@@ -501,7 +501,7 @@ lessons:
         text: |
           A bank lets you spend a deposited check within days, but a fake can take weeks to discover. The bank then takes the whole deposit back, and anything that you sent on is your loss.
 
-          Fake investments show profits that exist only on a statement. Real returns above a savings account's always carry risk, so "high and guaranteed" is a warning. Compound the promise to see its size. A "safe 10% a quarter" means
+          Fake investments show profits that exist only on a statement. Honest returns far above an insured account's always carry risk, so "high and guaranteed" is a warning. Compound the promise to see its size. A "safe 10% a quarter" means
           $$1.10^4 \approx 1.46$$
           That is 46% a year.
       - title: After identity theft
@@ -510,7 +510,7 @@ lessons:
 
           - If an **existing** account is misused, call that company at once, and change any exposed password wherever you use it. Start with email, which can reset the others.
           - To block **new** accounts, place a free **credit freeze** at each of the three credit bureaus. A **fraud alert** only tells lenders to check identity, and **monitoring** only reports what has happened.
-          - Read your credit reports, and list the false accounts at IdentityTheft.gov. Send the report that it produces to the bureaus to have them removed.
+          - Read your credit reports, and list the false accounts at IdentityTheft.gov. Send the report that it produces to the lenders to close those accounts, and to the bureaus to have them removed.
     problems:
       - id: tell-tale-detail
         title: The detail that gives a job offer away

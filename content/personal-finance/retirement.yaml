@@ -234,7 +234,7 @@ lessons:
     cards:
       - title: Pay the tax now or later
         text: |
-          A **traditional** account takes pre-tax money, and every dollar withdrawn is taxed. A **Roth** account takes money that has already been taxed, and qualified withdrawals are tax-free.
+          A **traditional** account takes pre-tax money, and every dollar withdrawn is taxed. A **Roth** account takes money that has already been taxed, and **qualified** withdrawals are tax-free. That usually means that you are at least 59½ and have had the account for five years.
 
           Start with \$1,000 of pay, a 20% tax rate, and investments that triple. Traditional and Roth give
           $$\begin{aligned} \$1{,}000 \times 3 \times 0.80 &= \$2{,}400 \\ \$1{,}000 \times 0.80 \times 3 &= \$2{,}400 \end{aligned}$$
@@ -461,7 +461,7 @@ lessons:
         text: |
           A **will** says who inherits your property, nominates a guardian for young children, and names an **executor**, who pays your debts and distributes the rest once a court approves.
 
-          Retirement accounts and life insurance pass by their own **beneficiary forms**, outside the will. A joint account with **right of survivorship** goes to the surviving owner.
+          Retirement accounts and life insurance pass by their own **beneficiary forms**, outside the will. A spouse normally gets your 401(k) unless they give up that right in writing. A joint account with **right of survivorship** goes to the surviving owner.
 
           If your will leaves everything to your niece, but your policy's form names your cousin, your cousin gets the insurance. So review the forms whenever your family changes.
     problems:
@@ -479,10 +479,10 @@ lessons:
             why: The plan pays whoever is named on its own form, without going through the will.
           - left: Her father should pay her bills if she is in a coma
             right: Financial power of attorney
-            why: It gives him authority over her money while she is alive but unable to act.
+            why: As long as it is durable, it gives him authority over her money while she is alive but unable to act.
           - left: A friend should approve surgery if she cannot speak
             right: Health care power of attorney
-            why: Medical decisions need their own agent, separate from the one for money.
+            why: Authority over money does not cover medical decisions, so they need their own document, even if it names the same person.
         steps:
           - title: Sort the wishes by whether she is still alive
             text: |
@@ -492,7 +492,7 @@ lessons:
               Paying bills is a matter of money, and approving surgery is a matter of health. Each has its own document.
           - title: Ask which wish bypasses the will
             text: |
-              A 401(k) passes by the form kept with the plan. No such form exists for the care of a child, so that wish goes in the will.
+              A 401(k) passes by the form kept with the plan. That form cannot name who raises a child, so she nominates a guardian in her will, for a court to approve.
         takeaway: Powers of attorney work during your life, while wills and beneficiary forms work after it.
       - id: mix-for-each-goal
         title: Three savers and three mixes

@@ -1,0 +1,19 @@
+agreed:
+  - lease-total.3
+  - yearly-car-cost.1
+  - third-year-loss.2
+  - lease-or-finance.1
+  - hybrid-break-even.3
+  - cash-to-close.1
+  - two-limits.2
+  - full-monthly-payment.1
+  - fifteen-or-thirty.3
+  - highest-price.2
+  - refinance-months.1
+  - where-housing-money-goes.1
+  - points-then-move.3
+  - true-cost-of-owning.3
+  - restart-the-clock.1
+  - sale-price-to-tie.3
+disagreed: []
+flagged: []

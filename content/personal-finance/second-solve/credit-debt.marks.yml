@@ -1,0 +1,24 @@
+agreed:
+  - score-events.1
+  - cycle-interest.1
+  - three-ways-to-pay.1
+  - three-ways-to-pay.2
+  - three-ways-to-pay.3
+  - changing-balance.3
+  - closing-a-card.2
+  - pay-before-closing.1
+  - first-payment.3
+  - cost-of-loan.2
+  - rank-loan-offers.2
+  - extra-principal.1
+  - rate-from-statement.2
+  - fee-from-proceeds.3
+  - payday-apr.2
+  - first-target.1
+  - first-target.2
+  - rollovers.3
+  - avalanche-mixed-rates.1
+  - cash-advance-rate.3
+  - snowball-timeline.3
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - which-policy.1
+  - which-auto-coverage.1
+  - which-auto-coverage.2
+  - which-auto-coverage.3
+  - share-of-a-bill.3
+  - second-bill.1
+  - at-fault-crash.3
+  - bills-to-reach-cap.3
+  - phone-protection.3
+  - disability-gap.2
+  - life-coverage.1
+  - deductible-break-even.2
+  - two-health-plans.1
+  - tell-tale-detail.1
+  - call-from-the-bank.1
+  - first-response.1
+  - first-response.2
+  - first-response.3
+  - clearing-the-record.1
+  - promised-return.3
+  - overpayment-check.3
+disagreed: []
+flagged: []

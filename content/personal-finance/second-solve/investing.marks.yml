@@ -1,0 +1,21 @@
+agreed:
+  - four-places-for-money.1
+  - total-return.1
+  - home-for-the-money.1
+  - home-for-the-money.2
+  - home-for-the-money.3
+  - climb-back.1
+  - reinvested-dividend.1
+  - old-bond-new-rates.1
+  - old-bond-new-rates.2
+  - best-diversified.1
+  - duration-in-dollars.1
+  - rank-bond-funds.1
+  - hidden-overlap.2
+  - fee-in-dollars.2
+  - back-to-target.1
+  - decades-of-fees.3
+  - rebalance-with-deposit.1
+  - load-or-ratio.3
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - overtime-week.3
+  - stub-to-deposit.1
+  - two-uneven-weeks.1
+  - pretax-paycheck.1
+  - hours-for-take-home.1
+  - two-brackets.2
+  - salary-to-tax.3
+  - marginal-and-effective.3
+  - raise-inside-bracket.1
+  - raise-across-line.1
+  - income-from-tax.2
+  - return-in-order.1
+  - refund-or-due.2
+  - deduction-or-credit.2
+  - two-kinds-of-credit.3
+  - itemizing-gain.3
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - simple-match.2
+  - cost-of-waiting.2
+  - tiered-match.3
+  - leave-before-vesting.1
+  - catch-the-early-saver.2
+  - nest-egg.3
+  - two-balances.3
+  - roth-or-traditional.2
+  - break-even-tax-rate.3
+  - target-with-tax-and-prices.2
+  - which-document.1
+  - mix-for-each-goal.1
+  - authority-after-death.1
+  - safe-years.2
+  - who-inherits.2
+  - most-stock-before-retiring.1
+disagreed: []
+flagged: []
