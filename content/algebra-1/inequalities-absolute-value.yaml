@@ -369,7 +369,7 @@ lessons:
               The arrows that run past each other share the stretch from @{a} to @{b}. The arrows that point apart share nothing.
           - title: For "or", keep all that is covered
             text: |
-              The arrows that run past each other cover the entire line between them. The arrows that point apart cover two pieces and miss the middle.
+              Together, the arrows that run past each other cover the entire line. The arrows that point apart cover two pieces and miss the middle.
         takeaway: The word "and" keeps only the overlap, while "or" keeps whatever either condition covers.
       - id: three-part
         title: An expression between two limits

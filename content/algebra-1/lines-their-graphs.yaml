@@ -482,7 +482,7 @@ lessons:
         text: |
           **Parallel** lines never meet, because they have the same slope and different intercepts.
 
-          **Perpendicular** lines meet at a right angle. A quarter turn changes "right 3, up 1" into "left 1, up 3", so a slope of $\tfrac13$ becomes $-3$. In general, flip the fraction **and** change its sign. This is the **negative reciprocal**, and the two slopes multiply to $-1$.
+          **Perpendicular** lines meet at a right angle. A quarter turn changes "right 3, up 1" into "left 1, up 3", so a slope of $\tfrac13$ becomes $-3$. For any slanted line, flip the fraction **and** change its sign. This is the **negative reciprocal**, and the two slopes multiply to $-1$. A horizontal line is perpendicular to a vertical one.
         figures:
           - alt: A line of slope one third and a line of slope −3 cross at a right angle at (2, 1).
             plot: |

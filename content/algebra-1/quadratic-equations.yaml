@@ -602,7 +602,7 @@ lessons:
           - title: Ask what each square root would be
             text: |
               The root of 16 is 4, so $(@{b} \pm 4) \div 2$ gives two integers. The root of 8 is not rational, so neither are those two solutions. Adding or subtracting 0 gives a single solution, and $-4$ has no real root.
-        takeaway: The sign of the discriminant counts the real solutions, and a perfect square means that no root is left in them.
+        takeaway: The sign of the discriminant counts the real solutions, and a perfect square means that they can be written without a square root sign.
       - id: thrown-from-cliff
         title: A stone thrown from a cliff
         skill: 6

@@ -387,7 +387,7 @@ lessons:
             - value: s
               why: That is $x$. Put it back into either equation to get $y$.
             - value: (C - F) / n
-              why: That multiplies the left sides but leaves the right sides as $@{C}$ and $@{F}$.
+              why: That multiplies the left sides by @{D} and @{A} and subtracts the equations, but leaves the right sides as $@{C}$ and $@{F}$.
             - value: (C * D - F * A) / (D * B - A * E)
               why: That combines the $y$-terms as $@{D * B}y - @{A * E}y$. Multiplying $-@{E}y$ by $-@{A}$ makes it positive.
         verify: near(D * (C - B * answer) / A - E * answer, F)

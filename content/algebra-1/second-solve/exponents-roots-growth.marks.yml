@@ -1,0 +1,19 @@
+agreed:
+  - which-rule.1
+  - zero-and-negative.1
+  - power-then-quotient.2
+  - rank-the-powers.1
+  - common-base.3
+  - simplify-a-root.3
+  - scientific-product.3
+  - grains-in-a-load.3
+  - product-of-roots.3
+  - two-square-tiles.3
+  - percent-factors.2
+  - rule-from-table.2
+  - car-value.3
+  - table-with-gaps.1
+  - growth-by-periods.2
+  - up-then-down.2
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - add-a-row.3
+  - negative-input.1
+  - which-graph-is-a-function.1
+  - notation-on-a-graph.1
+  - make-it-a-function.3
+  - finish-the-rule.2
+  - domain-with-open-end.3
+  - four-speed-graphs.1
+  - range-with-a-peak.1
+  - rain-barrel.1
+  - range-of-dots.1
+  - filling-a-flask.1
+  - which-list-is-linear.1
+  - toothpick-squares.1
+  - uneven-inputs.2
+  - keep-it-linear.3
+  - stacked-cups.1
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - limit-phrases.2
+  - negative-coefficient.1
+  - water-reserve.3
+  - from-number-line.3
+  - greatest-integer.3
+  - score-needed.1
+  - team-shirts.3
+  - and-versus-or.2
+  - three-part.3
+  - left-out-integers.1
+  - tiered-price.3
+  - two-cases.2
+  - range-as-tolerance.1
+  - isolate-the-bars.3
+  - rejected-boxes.3
+  - unknown-outside-bars.1
+  - unknown-outside-bars.2
+  - unknown-outside-bars.3
+  - unknown-outside-bars.4
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - slope-of-two-points.3
+  - kinds-of-slope.2
+  - both-intercepts.3
+  - missing-coordinate.2
+  - intercept-triangle.3
+  - equation-from-graph.3
+  - four-lines.1
+  - through-two-points.1
+  - scaled-axes.2
+  - crossing-from-two-points.1
+  - meaning-of-slope.1
+  - parallel-through-point.1
+  - fundraiser-line.2
+  - call-out-fee.2
+  - perpendicular-to-standard.3
+  - right-angle-corner.3
+disagreed: []
+flagged: []

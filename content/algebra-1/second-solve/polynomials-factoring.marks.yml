@@ -1,0 +1,19 @@
+agreed:
+  - subtract-polynomials.3
+  - multiply-binomials.2
+  - sign-patterns.2
+  - third-side.3
+  - path-around-pool.3
+  - greatest-common-factor.2
+  - product-and-sum.3
+  - four-lookalikes.1
+  - common-group.2
+  - factor-a-cubic.3
+  - known-factor.1
+  - difference-of-squares.1
+  - splitting-in-order.2
+  - split-with-signs.1
+  - complete-the-pattern.3
+  - factor-again.2
+disagreed: []
+flagged: []

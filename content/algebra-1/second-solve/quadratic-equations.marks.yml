@@ -1,0 +1,19 @@
+agreed:
+  - zeros-from-graph.3
+  - vertex-form.3
+  - count-crossings.2
+  - least-value.2
+  - hidden-solution.1
+  - isolate-the-square.3
+  - zero-products.1
+  - squared-group.2
+  - product-not-zero.2
+  - rug-length.1
+  - kicked-from-ground.1
+  - exact-solutions.1
+  - kinds-of-solutions.2
+  - thrown-from-cliff.3
+  - rearrange-then-formula.1
+  - lands-on-roof.1
+disagreed: []
+flagged: []

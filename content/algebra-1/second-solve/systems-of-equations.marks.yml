@@ -1,0 +1,21 @@
+agreed:
+  - read-the-crossing.1
+  - two-gym-plans.2
+  - count-the-solutions.1
+  - beyond-the-grid.1
+  - make-lines-parallel.2
+  - substitute-for-y.2
+  - subtract-the-equations.3
+  - substitution-in-order.2
+  - multiply-both.1
+  - unknown-coefficients.1
+  - ticket-equations.2
+  - test-the-points.2
+  - ferry-tickets.3
+  - which-region.1
+  - which-region.2
+  - which-region.3
+  - which-region.4
+  - blending-juice.3
+disagreed: []
+flagged: []
