@@ -411,7 +411,7 @@ lessons:
           print(Owl().sing())  # hoohoo
           ```
 
-          Every search for a method starts at the object's **own class** and moves up. `sing` is found in `Bird`, but `self` is still an owl, so `self.call()` finds the version in `Owl`.
+          Every search for a method or a class attribute starts at the object's **own class** and moves up. `sing` is found in `Bird`, but `self` is still an owl, so `self.call()` finds the version in `Owl`.
       - title: Super reaches the parent's version
         text: |
           An override replaces the parent's method completely, and that goes for `__init__` too. To use the parent's version as well, call it through `super()`. It runs on the same object, and then control comes back.
@@ -1026,7 +1026,7 @@ lessons:
           answer: 6 * d
           slips:
             - value: 5 * d
-              why: That has `g` give @{4 * d} again. The loop had to take that value in order to test it, and `break` does not put it back.
+              why: That has `next(g)` give @{4 * d}. Since @{3 * d} is not over @{top}, the loop has already taken @{4 * d} to test it, and `break` does not put it back.
             - value: 11 * d
               why: That takes both values from `g`. The call `steps()` makes a new generator, which starts from the top.
             - value: 2 * d

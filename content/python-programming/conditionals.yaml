@@ -45,7 +45,7 @@ lessons:
           print("cat" < "car")    # False
           ```
 
-          In the second line, `c` and `a` tie, and then `t` comes after `r`. Digits inside quotes are characters too, ordered from `"0"` up to `"9"`.
+          In the second line, `c` and `a` tie, and then `t` comes after `r`. Digits inside quotes are characters too, ordered from `"0"` up to `"9"`. Unlike in a dictionary, the capitals `A` to `Z` all come before the small letters, so `"Zoo" < "ant"` is `True`.
       - title: And, or, not
         text: |
           `p and q` is true when **both** are true. `p or q` is true when **at least one** is, so both is fine too. `not p` flips the result.
@@ -923,7 +923,7 @@ lessons:
               `@{a} or @{b}` stops at `@{a}`, and `0 and @{b}` stops at `0`. Each gives back that left value without turning it into a bool.
           - title: Move on to the right side of the others
             text: |
-              `@{a} and @{b}` has to continue, so it gives `@{b}`. So does `0 or not @{b}`, whose right side flips a truthy value and gives `False`.
+              `@{a} and @{b}` has to continue, so it gives `@{b}`. `0 or not @{b}` has to continue too, and its right side flips a truthy value, giving `False`.
         takeaway: '`and` and `or` give back the last value that they had to look at.'
       - id: weekend-test
         title: A test for the weekend

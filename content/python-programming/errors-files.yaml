@@ -357,7 +357,7 @@ lessons:
             - text: '`inner`, `tidy`, `back`'
               why: '`d` is a dictionary, so the missing 0 is a `KeyError`. The inner handler is for another type.'
             - text: '`tidy`, `back`, `outer`'
-              why: '`finally` does not handle the exception. It leaves the function right afterward, so `back` is skipped.'
+              why: '`finally` does not handle the exception, which leaves the function right afterward, so `back` is skipped.'
             - text: '`outer`, `tidy`'
               why: '`finally` runs as its own `try` is left, not at the end of the whole program.'
             - text: '`one`, `tidy`, `back`'
@@ -587,7 +587,7 @@ lessons:
               `open` is inside the loop, so mode `"w"` empties the file @{a} times. The @{old} old lines go, and only the `start` from the last pass survives.
           - title: See what one pass of the second loop adds
             text: |
-              Mode `"a"` erases nothing. The two writes contain one newline between them, so together they add a single line, `step done`.
+              Mode `"a"` erases nothing. Only the second write ends with a newline, so together they add a single line, `step done`.
           - title: Add up the lines that remain
             text: |
               One line is left from the first loop, and each of the @{b} later passes adds another.

@@ -501,7 +501,7 @@ lessons:
         let:
           n: 1000 * a + 100 * b + 10 * c + d
         prompt: |
-          Work out how many passes this loop makes. What total does it print?
+          Look closely at when this loop stops. What total does it print?
 
           ```python
           n = @{n}

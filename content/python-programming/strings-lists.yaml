@@ -71,7 +71,7 @@ lessons:
           A string can never be changed in place. These methods return a new one, which is lost unless you store or use it.
       - title: Split apart, join together
         text: |
-          `split(sep)` cuts a string at every separator and drops the separators. It gives a **list** of strings, which you can index, slice and measure just like a string. Two separators in a row have an empty string between them.
+          `split(sep)` cuts a string at every separator and drops the separators. It gives a **list** of strings, which you can index, slice and measure just like a string. Two separators in a row have an empty string between them, and a separator at either end leaves one there too.
 
           `glue.join(parts)` goes the other way, putting the glue **between** the parts.
 
@@ -82,7 +82,7 @@ lessons:
           print(text)   # 9-45-10
           ```
 
-          With no argument, `split()` cuts at each run of spaces, which separates a sentence into words.
+          With no argument, `split()` cuts at each run of spaces or line breaks, which separates a sentence into words.
     problems:
       - id: four-slices
         title: Four slices of one word

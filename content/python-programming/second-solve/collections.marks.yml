@@ -1,0 +1,21 @@
+agreed:
+  - uses-of-a-tuple.1
+  - numbering-a-queue.1
+  - update-both-at-once.3
+  - lists-of-unequal-length.2
+  - two-results-twice.1
+  - zip-with-neighbor.2
+  - stock-updates.1
+  - four-lookups.2
+  - complete-the-tally.1
+  - default-not-stored.3
+  - assemble-grouping.1
+  - turning-a-dictionary-around.1
+  - four-set-operations.1
+  - second-on-the-board.1
+  - new-visitors.1
+  - ties-in-a-sort.1
+  - shopping-expression.1
+  - league-table.1
+disagreed: []
+flagged: []

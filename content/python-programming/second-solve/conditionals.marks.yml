@@ -1,0 +1,29 @@
+agreed:
+  - three-comparisons.1
+  - values-in-a-chain.1
+  - rain-and-wind.1
+  - comparing-digits-as-text.1
+  - comparing-digits-as-text.2
+  - comparing-digits-as-text.3
+  - discount-rule.1
+  - outside-the-range.3
+  - all-different-chain.2
+  - battery-label.1
+  - battery-label.2
+  - battery-label.3
+  - bag-limit.3
+  - stacked-bonuses.3
+  - gap-between-bands.2
+  - changing-between-tests.3
+  - leap-year-order.1
+  - three-depths.1
+  - which-values-count.2
+  - whose-else.1
+  - whose-else.2
+  - whose-else.3
+  - values-of-and-or.3
+  - weekend-test.1
+  - guard-a-division.3
+  - moving-an-else.2
+disagreed: []
+flagged: []

@@ -1,0 +1,27 @@
+agreed:
+  - name-that-error.1
+  - interrupted-block.1
+  - which-blocks-run.1
+  - which-blocks-run.2
+  - which-blocks-run.3
+  - empty-average.1
+  - none-in-a-traceback.1
+  - none-in-a-traceback.2
+  - none-in-a-traceback.3
+  - exception-travels-up.1
+  - opening-an-existing-file.1
+  - opening-an-existing-file.2
+  - opening-an-existing-file.3
+  - name-not-found.1
+  - lines-in-a-log.1
+  - assemble-a-parser.1
+  - reading-twice.3
+  - saving-a-high-score.1
+  - four-imports.1
+  - test-the-pass-mark.2
+  - which-name-is-missing.1
+  - test-the-largest.1
+  - setting-imported-twice.2
+  - test-the-order-check.2
+disagreed: []
+flagged: []

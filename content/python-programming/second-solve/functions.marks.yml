@@ -1,0 +1,23 @@
+agreed:
+  - call-inside-call.2
+  - shown-or-sent.1
+  - crossed-names.1
+  - order-of-messages.1
+  - return-inside-loop.2
+  - branch-without-return.3
+  - four-ways-to-call.3
+  - changing-a-parameter.3
+  - call-that-fails.1
+  - three-function-bodies.1
+  - three-function-bodies.2
+  - three-function-bodies.3
+  - score-and-reset.3
+  - three-rates.3
+  - apply-twice.3
+  - recursive-steps.2
+  - pass-dont-call.2
+  - winner-by-rule.3
+  - before-and-after-call.1
+  - counting-calls.3
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - four-ranges.1
+  - savings-total.1
+  - choose-a-countdown.3
+  - reset-inside-loop.2
+  - text-built-backward.1
+  - two-accumulators.2
+  - rides-on-a-card.3
+  - doubling-colony.1
+  - stepping-over-zero.2
+  - peeling-digits.1
+  - shifted-sum.1
+  - stuck-counter.2
+  - skipping-multiples.1
+  - seat-labels.1
+  - loading-until-over.2
+  - round-robin.2
+  - typed-entries.3
+  - break-in-inner-loop.2
+disagreed: []
+flagged: []

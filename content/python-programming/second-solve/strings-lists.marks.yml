@@ -1,0 +1,20 @@
+agreed:
+  - four-slices.2
+  - cleaning-a-tag.2
+  - shortening-a-path.1
+  - counting-fields.1
+  - backward-slice.2
+  - delete-one-character.1
+  - three-list-edits.1
+  - storing-a-sort.2
+  - alias-and-slice.2
+  - plan-the-edits.1
+  - popping-in-a-loop.2
+  - list-in-a-function.3
+  - reading-a-grid.3
+  - filter-then-change.2
+  - update-then-column.1
+  - indexes-of-rises.2
+  - copy-of-a-grid.2
+disagreed: []
+flagged: []
