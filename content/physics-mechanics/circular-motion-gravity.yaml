@@ -281,11 +281,11 @@ lessons:
               height 190
               circle 0,0 3 gray
               block 0,2.68 1.1 0.5
-              arrow -0.3,2.43 -0.3,1.4 "N" green mid left
-              arrow 0.3,2.43 0.3,1.2 "mg" orange mid right
+              arrow -0.3,2.43 -0.3,1.7 "N" green mid left
+              arrow 0.3,2.43 0.3,1.5 "mg" orange mid right
               block 0,-2.68 1.1 0.5
-              arrow 0,-2.43 0,0.1 "N" green mid left
-              arrow 0,-2.93 0,-4.16 "mg" orange tip right
+              arrow 0,-2.43 0,0.9 "N" green mid left
+              arrow 0,-2.93 0,-3.86 "mg" orange tip right
       - title: Water in a whirling bucket
         text: |
           A bucket holding 2 kg of water passes upside down through the top of a circle of radius 1 m, at 4 m/s. The water needs a downward net force of

@@ -451,7 +451,7 @@ lessons:
             text: |
               The sign shows that his backward push @{w > 0 ? "slows the cart without reversing it" : "is enough to reverse the cart"}.
               $$v = \frac{@{P - m * v}}{@{M}} = @{w}\ \text{m/s}$$
-        takeaway: Conserved momentum keeps its starting value, which is zero only if the system began at rest.
+        takeaway: Conserved momentum keeps its starting value, which need not be zero.
       - id: walk-on-raft
         title: Walking along a raft
         skill: 4

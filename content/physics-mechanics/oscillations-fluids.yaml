@@ -374,7 +374,7 @@ lessons:
               In $P = P_0 + \rho gh$, all three share the same air pressure and the same liquid. Only the depth differs, and neither volume nor shape appears.
           - title: See why the amount of water does not count
             text: |
-              Each square centimeter of a base supports only the column directly above it. In the flared container, the rest of the water is held up by the walls.
+              In these containers, each square centimeter of the base supports only the column directly above it. In the flared one, the rest of the water is held up by the walls.
           - title: Compare the depths
             text: |
               R, P and Q are filled to 20, 30 and 40 cm, so their pressures rise in that order.

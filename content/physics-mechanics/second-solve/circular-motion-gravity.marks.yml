@@ -1,0 +1,21 @@
+agreed:
+  - string-breaks.1
+  - training-centrifuge.2
+  - carousel-riders.1
+  - flat-curve.3
+  - changed-conditions.1
+  - banked-curve.3
+  - lead-spheres.2
+  - weight-at-altitude.1
+  - loop-seat-force.1
+  - hills-and-dips.1
+  - balance-point.1
+  - lowest-release.2
+  - released-wrench.1
+  - satellite-period.1
+  - escape-from-world.3
+  - wider-orbit.1
+  - speed-far-away.1
+  - short-of-escape.1
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - sliding-book-diagram.1
+  - partner-of-weight.1
+  - steady-hoist.1
+  - steady-hoist.2
+  - steady-hoist.3
+  - truck-bed-box.1
+  - skaters-push.3
+  - press-on-counter.2
+  - model-rocket.1
+  - elevator-scale.3
+  - does-it-budge.1
+  - skid-coefficient.1
+  - angled-pull.3
+  - icy-slope.2
+  - towed-carts.3
+  - rough-chute.3
+  - up-and-down-ramp.1
+  - two-hanging-masses.2
+  - table-and-pulley.2
+disagreed: []
+flagged: []

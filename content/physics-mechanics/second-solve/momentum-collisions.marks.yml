@@ -1,0 +1,21 @@
+agreed:
+  - basketball-bounce.1
+  - rank-impacts.1
+  - egg-and-sheet.1
+  - racket-force.3
+  - kick-graph.1
+  - glancing-bounce.1
+  - gymnast-landing.2
+  - astronaut-throw.3
+  - loaded-bar.2
+  - recoil-energy-share.1
+  - jump-off-cart.2
+  - walk-on-raft.2
+  - skaters-hold-on.2
+  - elastic-cases.1
+  - coupling-loss.1
+  - elastic-target.3
+  - ballistic-pendulum.3
+  - elastic-both-moving.3
+disagreed: []
+flagged: []

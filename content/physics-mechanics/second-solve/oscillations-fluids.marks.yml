@@ -1,0 +1,23 @@
+agreed:
+  - pendulum-changes.2
+  - bouncing-mass.1
+  - read-the-oscillation.1
+  - read-the-oscillation.2
+  - read-the-oscillation.3
+  - top-speed-from-graph.2
+  - partway-speed.2
+  - rattling-coin.2
+  - diver-pressure.2
+  - three-vessels.1
+  - block-above-water.1
+  - river-to-sea.1
+  - oil-in-u-tube.3
+  - raft-load.2
+  - hose-nozzle.3
+  - rank-pipe-pressures.1
+  - shower-head.3
+  - venturi-drop.1
+  - leaking-tank.1
+  - upstairs-pressure.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - wrench-torque.2
+  - rank-door-pushes.1
+  - painter-plank.3
+  - diving-board.1
+  - tipping-plank.1
+  - sign-and-cable.1
+  - washer-spin-up.1
+  - fan-coasts.2
+  - rank-spin-ups.1
+  - grindstone.1
+  - falling-bucket.1
+  - skater-pulls-in.1
+  - rolling-speed.1
+  - downhill-race.1
+  - clay-on-wheel.2
+  - walk-inward.2
+  - roll-onto-ice.1
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - climbing-plane.3
+  - possible-resultant.1
+  - angle-from-north.2
+  - three-leg-bearing.3
+  - kayak-two-legs.2
+  - missing-leg.3
+  - two-marbles.1
+  - off-the-cliff.2
+  - fountain-peak.1
+  - kick-range.2
+  - rank-flight-times.1
+  - dart-drop.1
+  - hose-on-wall.1
+  - highway-observers.2
+  - river-drift.1
+  - ferry-heading.3
+  - crossing-ships.1
+  - crossing-ships.2
+  - crossing-ships.3
+  - quickest-crossing.1
+  - crosswind-flight.1
+disagreed: []
+flagged: []
