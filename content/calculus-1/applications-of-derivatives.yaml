@@ -299,7 +299,7 @@ lessons:
           $$\lim \frac{f(x)}{g(x)} = \lim \frac{f'(x)}{g'(x)}$$
           provided that the second limit exists. Differentiate the two **separately**, not with the quotient rule.
 
-          As $x \to 1$, $(\ln x)/(x^2 - 1)$ has the form $0/0$. The new quotient, $(1/x)/(2x)$, approaches $1/2$. You may repeat the rule, but check the form every time. On other forms it gives wrong answers.
+          As $x \to 1$, $(\ln x)/(x^2 - 1)$ has the form $0/0$. The new quotient, $(1/x)/(2x)$, approaches $1/2$. You may repeat the rule, but check the form every time. On other forms it can give wrong answers.
       - title: Indeterminate powers
         text: |
           The forms $1^\infty$, $0^0$ and $\infty^0$ decide nothing either, because the base and the exponent pull different ways. Take a logarithm to get a quotient, find its limit $L$, and finish with $e^L$.
@@ -823,4 +823,4 @@ lessons:
             text: |
               The land part runs from the landing point to Q.
               $$@{D} - @{X} = @{D - X}\ \text{m}$$
-        takeaway: At the cheapest design, a small change adds exactly as much cost in one part as it saves in another.
+        takeaway: Where a total cost has zero derivative, one part's cost is rising exactly as fast as the other's is falling.

@@ -25,7 +25,7 @@ lessons:
           $$f'(c) = \frac{f(b) - f(a)}{b - a}$$
           For $f(x) = x^3$ on $[0, 3]$, the secant's slope is 9. Solving $3c^2 = 9$ gives $c = \sqrt{3}$.
 
-          It follows that limits on $f'$ are also limits on every secant's slope.
+          It follows that bounds on $f'$ are also bounds on every secant's slope.
         figures:
           - alt: A dashed secant joins (0, 0) and (3, 27) on the cubic. The tangent at c, about 1.73, is parallel to it.
             plot: |
@@ -189,7 +189,7 @@ lessons:
         steps:
           - title: Connect the two values through the derivative
             text: |
-              By the mean value theorem, the secant's slope equals $f'(c)$ for some $c$, so it obeys the same limits.
+              By the mean value theorem, the secant's slope equals $f'(c)$ for some $c$, so it obeys the same bounds.
               $$@{lo} \le \frac{@{V} - f(@{a})}{@{b} - @{a}} \le @{hi}$$
           - title: Bound the change
             text: |
@@ -277,7 +277,7 @@ lessons:
               vline 2
       - title: Zeros without a change of sign
         text: |
-          A squared factor such as $(x - 7)^2$ is positive on both sides of its zero. It creates a critical point but no change of sign, and so no extreme.
+          A squared factor of $f'$, such as $(x - 7)^2$, is positive on both sides of its zero. It creates a critical point but no change of sign, and so no extreme.
 
           A quadratic derivative $Ax^2 + Bx + C$ changes sign only if it has two different real roots, which means that its discriminant $B^2 - 4AC$ is positive. Otherwise the function keeps going in one direction.
     problems:

@@ -543,7 +543,7 @@ lessons:
         steps:
           - title: Find an antiderivative
             text: |
-              The second term is $-@{q}x^{-1/2}$. Its exponent rises to $1/2$, and dividing by $1/2$ doubles it.
+              The second term is $-@{q}x^{-1/2}$. Its exponent rises to $1/2$, and dividing by $1/2$ doubles the coefficient.
               $$F(x) = @{coef(p / 2, "x^2")} - @{2 * q}\sqrt{x}$$
           - title: Evaluate it at both limits
             text: |
@@ -551,7 +551,7 @@ lessons:
               $$\begin{aligned} F(@{r^2}) &= @{p * r^4 / 2} - @{2 * q * r} = @{top} \\ F(1) &= @{p / 2} - @{2 * q} = @{low} \end{aligned}$$
           - title: Take upper minus lower
             text: |
-              The integral is the change in $F$, which climbs from $@{low}$ to @{top}.
+              The integral is the change in $F$, which goes from $@{low}$ to @{top}.
               $$@{top} - (@{low}) = @{top - low}$$
         takeaway: Work out $F(b)$ and $F(a)$ as separate numbers before subtracting, so that no sign gets lost.
       - id: slope-of-area-function

@@ -307,7 +307,7 @@ lessons:
             text: |
               Dividing the top and bottom by $x$ shows which part fades.
               $$\lim_{x \to \infty} \frac{@{k}}{@{a}/x - 1} = \frac{@{k}}{0 - 1} = -@{k}$$
-        takeaway: The sign of an infinite limit comes from the signs of the top and bottom, not from the side of approach.
+        takeaway: Test the signs of the top and bottom on each side, since an approach from the right need not give $+\infty$.
       - id: build-a-squeeze
         title: Building a pair of bounds
         skill: 3

@@ -1,0 +1,20 @@
+agreed:
+  - spreading-slick.3
+  - compressing-a-gas.2
+  - sliding-ladder.3
+  - filling-a-cone.1
+  - tracking-a-balloon.3
+  - estimate-a-cube-root.3
+  - check-the-form.1
+  - lhopital-twice.3
+  - bearing-tolerance.1
+  - high-or-low-estimate.3
+  - one-to-the-infinity.1
+  - rectangle-under-arch.2
+  - metal-in-a-can.1
+  - pens-along-a-wall.1
+  - folded-tray.3
+  - cheapest-bin.3
+  - cable-across-river.3
+disagreed: []
+flagged: []

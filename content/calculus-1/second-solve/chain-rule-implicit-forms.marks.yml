@@ -1,0 +1,19 @@
+agreed:
+  - inside-or-outside.2
+  - root-of-a-quadratic.2
+  - composite-from-table.3
+  - peak-of-a-dose.1
+  - fraction-with-a-root.1
+  - isolate-the-derivative.2
+  - arcsine-of-a-multiple.1
+  - slope-on-a-cubic-curve.1
+  - slope-of-an-inverse.1
+  - top-of-tilted-ellipse.2
+  - base-or-exponent.1
+  - log-of-a-quadratic.3
+  - half-life-rate.2
+  - long-product.1
+  - variable-base-and-power.2
+  - peak-of-a-variable-root.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - name-the-extremes.1
+  - greatest-value-of-cubic.2
+  - mean-value-point.1
+  - bound-from-slope.1
+  - minimum-with-corners.2
+  - where-a-cubic-falls.1
+  - rank-values-from-slopes.1
+  - classify-from-factors.2
+  - peak-beside-asymptote.2
+  - always-increasing.1
+  - four-arcs.1
+  - true-inflection.1
+  - graph-from-signs.1
+  - graph-from-signs.2
+  - graph-from-signs.3
+  - concavity-from-slope-graph.2
+  - steepest-part-of-dune.3
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - powers-in-disguise.1
+  - mixed-sum.2
+  - split-the-fraction.2
+  - level-spot-on-a-wave.3
+  - tangent-through-origin.1
+  - power-times-cosine.1
+  - slope-of-a-fraction.1
+  - derive-cotangent.1
+  - value-of-stock.2
+  - recover-a-rate.1
+  - exponential-product-turns.1
+  - second-derivative-value.1
+  - speeding-or-slowing.1
+  - speeding-or-slowing.2
+  - speeding-or-slowing.3
+  - very-high-derivative.3
+  - acceleration-at-turn.2
+  - second-derivative-of-product.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - read-a-jump.2
+  - factor-and-cancel.3
+  - root-in-denominator.3
+  - squared-approach.1
+  - make-the-limit-exist.1
+  - four-ends-of-a-fraction.1
+  - build-a-squeeze.1
+  - hole-or-asymptote.1
+  - where-bounds-touch.1
+  - root-far-to-the-left.2
+  - close-the-gap.1
+  - bracket-a-solution.1
+  - bracket-a-solution.2
+  - bracket-a-solution.3
+  - sign-change-without-zero.2
+  - fewest-crossings.1
+  - bridge-two-pieces.2
+disagreed: []
+flagged: []

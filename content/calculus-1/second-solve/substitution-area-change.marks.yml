@@ -1,0 +1,19 @@
+agreed:
+  - four-exponents.1
+  - root-of-a-cubic.2
+  - convert-the-limits.1
+  - sine-over-cosine-sum.1
+  - leftover-factor.2
+  - unknown-function-inside.2
+  - final-position.1
+  - average-from-graph.3
+  - total-distance.1
+  - average-temperature.1
+  - interval-for-an-average.1
+  - line-and-parabola.1
+  - set-up-sideways.2
+  - beside-a-logarithm.2
+  - curves-that-cross.3
+  - halve-a-parabolic-region.1
+disagreed: []
+flagged: []
