@@ -2,7 +2,6 @@ title: 'Physics: Mechanics'
 field: science
 order: 21
 free: true
-draft: true
 areas:
   - id: motion-in-a-straight-line
     title: Motion in a Straight Line
