@@ -2,7 +2,6 @@ title: Algebra I
 field: maths
 order: 2
 free: true
-draft: true
 areas:
   - id: linear-equations
     title: Linear Equations
