@@ -2,7 +2,6 @@ title: Calculus I
 field: maths
 order: 7
 free: true
-draft: true
 areas:
   - id: limits-continuity
     title: Limits and Continuity
