@@ -2,7 +2,6 @@ title: Python Programming
 field: computing
 order: 50
 free: true
-draft: true
 areas:
   - id: values-expressions
     title: Variables and Expressions
