@@ -2,7 +2,6 @@ title: Personal Finance
 field: other
 order: 61
 free: true
-draft: true
 areas:
   - id: budgeting
     title: Budgeting and Goals
