@@ -208,7 +208,7 @@ lessons:
           m: V / t1
           A: V^2 * t1 / 3
         prompt: |
-          This voltage repeats every @{T} ms, and is applied across a @{R} Ω resistor. What average power does the resistor absorb?
+          This voltage repeats every @{T} ms, and is applied across a resistor of @{R} Ω. What average power does the resistor absorb?
         figures:
           - alt: In each @{T} ms period, the voltage rises in a straight line from 0 to @{V} V at @{t1} ms, then drops to zero for the rest of the period.
             plot: |
@@ -250,7 +250,7 @@ lessons:
         text: |
           With rms values, the **apparent power** is $S = VI$, in volt-amperes (VA). It is the hypotenuse of a right triangle. The legs are the **real power** $P$ in watts, which does work, and the **reactive power** $Q$ in var, which only moves back and forth.
           $$P = S\cos\theta \qquad Q = S\sin\theta$$
-          The **power factor** is $P/S = \cos\theta$. For this load it is $12/13 \approx 0.923$.
+          The angle $\theta$ is also the angle of the load's impedance. The **power factor** is $P/S = \cos\theta$. For this load it is $12/13 \approx 0.923$.
         figures:
           - alt: A right triangle has a base P of 12 kW, a height Q of 5 kvar and a hypotenuse S of 13 kVA. The angle θ lies between P and S.
             diagram: |

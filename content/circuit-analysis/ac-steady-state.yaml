@@ -249,7 +249,7 @@ lessons:
     cards:
       - title: Every DC method still works
         text: |
-          With phasors and impedances, you can use Ohm's law, dividers, nodal analysis and mesh analysis unchanged. Add in rectangular form. Multiply and divide in polar form, where magnitudes divide and angles subtract.
+          With phasors and impedances, you can use Ohm's law, dividers, nodal analysis and mesh analysis unchanged. Add in rectangular form. In polar form, a product multiplies the magnitudes and adds the angles, and a quotient divides the magnitudes and subtracts the angles.
 
           This loop has $Z = 5 - j12$, which is $13\angle{-67.4^\circ}$ ohms, so
           $$\mathbf{I} = \frac{26\angle{0^\circ}}{13\angle{-67.4^\circ}} = 2\angle{67.4^\circ}\ \text{A}$$

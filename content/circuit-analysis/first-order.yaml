@@ -584,7 +584,7 @@ lessons:
           tau: R * C
           T: tau * log(V / (V - Vt))
         prompt: |
-          At power-up, a @{V} V supply charges an empty @{C} μF capacitor through @{R} kΩ. A processor, which draws no current from the capacitor, starts when it reaches @{Vt} V. How long is the delay?
+          At power-up, a @{V} V supply charges an empty @{C} μF capacitor through @{R} kΩ. A processor, which draws no current from the capacitor, starts when the capacitor's voltage reaches @{Vt} V. How long is the delay?
         number:
           answer: T
           significant: 3

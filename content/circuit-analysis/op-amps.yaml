@@ -389,7 +389,7 @@ lessons:
           unit: V
           slips:
             - value: Rf * S
-              why: That misses the inversion. Current flowing toward the output pulls it below the virtual ground.
+              why: That misses the inversion. The output is 0 V minus the drop across the feedback resistor, so its sign is opposite to that of the net input current.
             - value: -Rf * (v1 / R1 - v2 / R2 + v3 / R3)
               why: That treats $v_2$ as positive. A negative input draws current away from the summing node.
         verify: near(answer, circuit([["V",1,0,v1], ["V",2,0,v2], ["V",3,0,v3], ["R",1,4,R1], ["R",2,4,R2], ["R",3,4,R3], ["R",4,5,Rf], ["OPAMP",0,4,5]]).v[5])

@@ -636,7 +636,7 @@ lessons:
           m: 1000 * I0 / C
           B: (m + a * A) / w
         prompt: |
-          After a step, the voltage across a @{C} μF capacitor in an RLC circuit is, in volts,
+          After a step, the voltage across a @{C} μF capacitor in an RLC circuit is, in volts and with $t$ in seconds,
           $$\begin{aligned} v = @{V} &+ Ae^{-@{a}t}\cos(@{w}t) \\ &+ Be^{-@{a}t}\sin(@{w}t) \end{aligned}$$
           At $t = 0^+$ the capacitor is at @{V0} V, and @{I0} mA flows into its + terminal. Find $B$.
         number:

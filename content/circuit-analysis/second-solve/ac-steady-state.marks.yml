@@ -1,0 +1,19 @@
+agreed:
+  - sine-to-phasor.3
+  - phase-from-trace.2
+  - adding-sinusoids.2
+  - network-impedance.3
+  - two-part-box.2
+  - series-rl-current.3
+  - primary-current.3
+  - three-voltmeters.2
+  - ac-node-voltage.2
+  - reflected-load.3
+  - four-outputs.1
+  - rl-filter.2
+  - tuning-capacitor.1
+  - loaded-cutoff.1
+  - resonant-rise.1
+  - band-pass-design.2
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - rescaled-power.3
+  - two-source-voltage.2
+  - ladder-by-assumption.1
+  - opposing-contributions.2
+  - sealed-network.2
+  - one-transformation.2
+  - open-short-loaded.1
+  - transformation-chain.2
+  - two-load-tests.2
+  - bridge-by-thevenin.1
+  - rank-the-loads.2
+  - most-power-available.2
+  - probe-dependent-network.2
+  - probe-mixed-network.1
+  - adjustable-source-resistance.2
+  - max-power-dependent.2
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - single-stage-output.2
+  - current-to-voltage.2
+  - divider-then-gain.3
+  - output-current.1
+  - tee-feedback.1
+  - three-input-summer.3
+  - difference-resistors.2
+  - noninverting-summer.3
+  - unequal-weights.2
+  - level-shifter.1
+  - two-stage-gain.1
+  - clipped-outputs.2
+  - adding-a-buffer.1
+  - linear-input-range.2
+  - two-amp-subtractor.1
+  - overdriven-input-node.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - starting-current-slope.3
+  - series-roots.2
+  - slower-time-constant.1
+  - slopes-after-opening.2
+  - parts-from-response.1
+  - classify-circuit.1
+  - classify-circuit.2
+  - classify-circuit.3
+  - classify-circuit.4
+  - equation-to-form.1
+  - series-critical-resistor.1
+  - disturb-critical.1
+  - disturb-critical.2
+  - disturb-critical.3
+  - disturb-critical.4
+  - parallel-critical-resistor.3
+  - ringing-frequency.3
+  - overdamped-constants.2
+  - underdamped-constant.1
+  - resistance-from-trace.2
+  - peak-overshoot.3
+  - parallel-step-current.1
+disagreed: []
+flagged: []
