@@ -467,7 +467,7 @@ lessons:
         steps:
           - title: Find the carriers that matter
             text: |
-              Acceptors are in excess, leaving $@{A - D} \times 10^{15}$ holes per cm³. Electrons, at $n_i^2/p$, are about ten orders of magnitude scarcer.
+              Acceptors are in excess, leaving $@{A - D} \times 10^{15}$ holes per cm³. Electrons, at $n_i^2/p$, are over ten orders of magnitude scarcer.
           - title: Find the conductivity
             text: |
               Only the hole term $qp\mu_p$ counts.
@@ -495,7 +495,7 @@ lessons:
         text: |
           Every resistance produces a random voltage. Over a bandwidth $B$, at an **absolute** temperature $T$, its rms value is
           $$v_n = \sqrt{4kTRB}$$
-          where $k = 1.38 \times 10^{-23}$ J/K. A 1 kΩ resistor at 290 K gives about 4 µV over 1 MHz. A network of resistors at one temperature is as noisy as its equivalent resistance.
+          where $k = 1.38 \times 10^{-23}$ J/K. A 1 kΩ resistor at 290 K gives about 4 µV over 1 MHz. A network of resistors at one temperature is as noisy as its equivalent resistance. An amplifier with a voltage gain of $G$ dB multiplies that noise by $10^{G/20}$.
       - title: Heat flows like current
         text: |
           A temperature difference drives a heat flow $P$ through a **thermal resistance**, just as voltage drives current. For a slab of thickness $\ell$, area $A$ and thermal conductivity $k$,
@@ -516,7 +516,7 @@ lessons:
           A copper bus bar and its steel housing are both @{L} m long at 20 °C, and are joined only at one end. At full load the bar reaches @{a} °C and the housing @{b} °C. Copper expands by 17 ppm/°C and steel by 12 ppm/°C. How far does the free end of the bar move relative to the housing?
         number:
           answer: X - Y
-          decimals: 1
+          decimals: 2
           unit: mm
           slips:
             - value: X
@@ -536,7 +536,7 @@ lessons:
           - title: Compare the two free ends
             text: |
               Both move away from the joint, so the relative motion is the difference.
-              $$@{X} - @{Y} \approx @{fix(X - Y, 1)}\ \text{mm}$$
+              $$@{X} - @{Y} = @{fix(X - Y, 2)}\ \text{mm}$$
         takeaway: An expansion joint must absorb the difference between two expansions, each with its own temperature rise.
       - id: noise-after-changes
         title: Noise after a redesign

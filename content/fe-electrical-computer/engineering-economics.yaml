@@ -353,7 +353,7 @@ lessons:
         let:
           B: 0.288 * C
         prompt: |
-          A machine costing @{money(C, 0)}, with an expected salvage value of @{money(S, 0)}, is depreciated as 5-year MACRS property. The rates for years 1 to 4 are 20.00%, 32.00%, 19.20% and 11.52%. After three full years of deductions, it is appraised at @{money(X, 0)}. The appraisal exceeds the book value by most nearly:
+          A machine costing @{money(C, 0)}, with an expected salvage value of @{money(S, 0)}, is depreciated as 5-year MACRS property. The rates for years 1 to 4 are 20.00%, 32.00%, 19.20% and 11.52%. After the deductions for years 1 to 3, it is appraised at @{money(X, 0)}. The appraisal exceeds the book value by most nearly:
         choice:
           show: '@{money(round(it / 100) * 100, 0)}'
           right: {value: X - B}

@@ -28,7 +28,7 @@ lessons:
         text: |
           Information gained in a client's service stays confidential, even after the job ends, unless the client consents or a law or rule requires disclosure.
 
-          If another licensee's work seems to hold a material error that may affect the public, make a reasonable effort to tell that licensee. Do not attack a colleague's reputation, and do not exaggerate your own part in past work. An honest error is not fraud, but a known violation of the licensing law must be reported to the board.
+          If another licensee's work seems to hold a material error that may affect the public, make a reasonable effort to tell that licensee. Do not attack a colleague's reputation, and do not exaggerate your own part in past work. An honest error is not fraud, but if you know or have reason to believe that the licensing law or rules were violated, you must report it to the board.
     problems:
       - id: name-the-breach
         title: Four lapses in conduct
@@ -342,7 +342,7 @@ lessons:
         kind: chain
         variants:
           - key: none
-            act: A rival buys one on the open market, with no license terms, deduces the algorithm from bench tests, and writes its own code to do the same thing.
+            act: A rival buys a charger on the open market, with no license terms, deduces the algorithm from bench tests, and writes its own code to do the same thing.
             copy: The rival wrote its own code. It took only the method, which copyright does not cover.
             secret: Testing a lawfully bought product is proper reverse engineering, so no secret was misappropriated. None of the claims fits.
           - key: secret
@@ -393,7 +393,7 @@ lessons:
           - key: secret
             story: A US firm has just developed a new, nonobvious way to anneal transformer cores. It cannot be deduced from the cores, and rivals are unlikely to discover it. The firm wants to be its only user for at least 30 years.
             hidden: The process stays inside the factory and cannot be deduced from the product, so secrecy is practical.
-            timing: A patent is available, but it would publish the process and end 20 years after filing. Only a trade secret can last the 30 years wanted.
+            timing: A patent is available, but it would publish the process and end 20 years after filing. Only a trade secret can last the 30 years wanted, though it would not stop a rival who found the process independently.
         prompt: |
           @{story} Which protection can meet this goal?
         choice:
@@ -478,14 +478,14 @@ lessons:
   - id: electrical-and-workplace-safety
     title: Electrical and Workplace Safety
     cards:
-      - title: Dead until proven dead
+      - title: Live until proven dead
         text: |
-          To make equipment safe, identify every source, stop the load, open the disconnect, and apply your own lock and tag. Then test for voltage, proving the tester on a live source before and after.
+          To make equipment safe, identify every source, stop the load, open the disconnect, and apply your own lock and tag. Stored energy, as in capacitors and springs, must be released too. Then test for voltage, proving the tester on a live source before and after.
 
           An **equipment grounding conductor** gives fault current a low-impedance metal path back to the source, so that the breaker trips. The earth alone is too resistive for that. A breaker protects wiring. A **ground-fault circuit interrupter** (GFCI) protects people, by tripping when about 5 mA leaks out of the circuit. An **arc-fault** interrupter detects sparking that could start a fire.
       - title: Distance, shielding, and time
         text: |
-          Energy from a small source spreads out, so its intensity falls with the **square** of distance. An arc that delivers 4 cal/cm² at 40 in delivers $4(40/20)^2 = 16$ cal/cm² at 20 in. Arc energy also grows in proportion to clearing time, and clothing must be rated at or above it.
+          Energy from a small source spreads out, so its intensity falls with the **square** of distance. Modeled that way, an arc that delivers 4 cal/cm² at 40 in delivers $4(40/20)^2 = 16$ cal/cm² at 20 in. Arc energy also grows in proportion to clearing time, and clothing must be rated at or above it.
 
           For gamma rays, each **half-value layer** of shielding halves the dose rate again. The dose is the rate multiplied by the time.
       - title: Chemical limits
@@ -603,7 +603,7 @@ lessons:
           Y: b * t / 8
           E: X / A + Y / B
         prompt: |
-          Two solvents have additive health effects. In an 8-hour shift, a technician has only the exposures below. Each limit is an 8-hour time-weighted average.
+          Two solvents have additive health effects. In an 8-hour shift, a technician has only the two exposures below, one to each solvent, and they may overlap. Each limit is an 8-hour time-weighted average.
 
           | Level (ppm) | Hours | Limit (ppm) |
           |---|---|---|

@@ -445,7 +445,7 @@ lessons:
           W: n * p * (1 - p)^(n - 1)
           G: Z + W
         prompt: |
-          A channel flips each bit independently with probability @{p}. A @{n}-bit block is decoded correctly only if at most one of its bits is flipped. The probability that a message of @{m} blocks has at least one wrongly decoded block is most nearly:
+          A channel flips each bit independently with probability @{p}. A @{n}-bit block is decoded correctly if at most one of its bits is flipped, and wrongly otherwise. The probability that a message of @{m} blocks has at least one wrongly decoded block is most nearly:
         choice:
           show: '@{fix(it, 3)}'
           right: {value: 1 - G^m}

@@ -228,7 +228,7 @@ lessons:
             - value: '[s - a, p]'
               why: That tone fits the samples, but @{s - a} Hz is above the filter's @{s / 2} Hz limit.
             - value: '[s / 2 - a, -p]'
-              why: That subtracts multiples of half the sampling rate. Samples are unchanged only by multiples of the full rate.
+              why: That frequency comes from subtracting multiples of half the sampling rate. Samples are unchanged only by multiples of the full rate.
         verify: 'answer[1] < s / 2 and sumOf(g(n) = abs(cosd(360 * f * n / s + p) - cosd(360 * answer[1] * n / s + answer[2])), 0, 8) < 1e-6'
         steps:
           - title: Compare the tone with the sampling rate

@@ -1,0 +1,31 @@
+agreed:
+  - readings-with-faults.1
+  - voltage-between-points.2
+  - voltmeter-loading.1
+  - ladder-current.2
+  - source-from-output.1
+  - unbalanced-bridge.2
+  - dependent-source-power.1
+  - three-source-node.3
+  - thevenin-of-tee.3
+  - superposition-from-tests.2
+  - norton-two-sources.3
+  - two-mesh-battery.2
+  - bridge-max-power.3
+  - floating-source.3
+  - thevenin-dependent.2
+  - average-of-waveform.2
+  - lead-or-lag.2
+  - sinusoid-from-trace.1
+  - ramp-and-step-rms.3
+  - mixed-frequency-rms.2
+  - dimmer-rms.1
+  - three-branch-ammeters.3
+  - series-rlc-current.3
+  - identify-the-element.3
+  - series-parallel-impedance.1
+  - steady-state-output.3
+  - conjugate-match.1
+  - two-ac-sources.1
+disagreed: []
+flagged: []

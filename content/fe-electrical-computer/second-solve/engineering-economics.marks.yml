@@ -1,0 +1,22 @@
+agreed:
+  - rank-loan-rates.1
+  - deposit-for-battery.1
+  - deferred-royalties.3
+  - rising-maintenance.3
+  - yearly-deposits-monthly-interest.3
+  - loan-payoff.3
+  - straight-line-book-value.1
+  - scale-a-transformer-price.3
+  - macrs-appraisal.1
+  - capitalized-line-cost.3
+  - fixed-payments-with-inflation.3
+  - incremental-benefit-cost.2
+  - unequal-lives.3
+  - volume-for-profit.2
+  - surge-break-even-risk.1
+  - discounted-payback.3
+  - flood-wall-height.1
+  - efficient-motor-hours.3
+  - repair-decision-tree.1
+disagreed: []
+flagged: []

@@ -1,0 +1,33 @@
+agreed:
+  - name-the-breach.1
+  - paid-testimony.2
+  - error-in-anothers-design.1
+  - failed-samples-in-report.1
+  - cure-for-conflict.1
+  - cure-for-conflict.2
+  - cure-for-conflict.3
+  - judgment-overruled.1
+  - judgment-overruled.2
+  - judgment-overruled.3
+  - protect-a-product.1
+  - patent-years-left.2
+  - project-across-state-line.1
+  - rival-copies-function.1
+  - rival-copies-function.2
+  - choose-protection.1
+  - choose-protection.2
+  - choose-protection.3
+  - may-she-seal.1
+  - may-she-seal.2
+  - may-she-seal.3
+  - may-she-seal.4
+  - lockout-sequence.1
+  - shift-average-exposure.1
+  - ground-rod-only.3
+  - solvent-mixture.3
+  - arc-rated-clothing.1
+  - arc-rated-clothing.2
+  - arc-rated-clothing.3
+  - gamma-stay-time.3
+disagreed: []
+flagged: []

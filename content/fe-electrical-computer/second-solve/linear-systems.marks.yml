@@ -1,0 +1,22 @@
+agreed:
+  - damping-from-equations.1
+  - relay-pull-in.2
+  - ringing-frequency.3
+  - inductor-kick.3
+  - resistor-for-critical-damping.2
+  - capacitor-between-levels.3
+  - start-to-finish-change.3
+  - gated-exponential.2
+  - pole-zero-map.3
+  - inverse-complex-poles.3
+  - lead-network-roots.2
+  - step-response-value.3
+  - second-order-network.2
+  - tuning-capacitor.2
+  - gain-in-decibels.1
+  - capacitor-voltage-at-resonance.1
+  - frequency-for-phase.3
+  - loaded-tank-edge.1
+  - dc-plus-sinusoid.2
+disagreed: []
+flagged: []

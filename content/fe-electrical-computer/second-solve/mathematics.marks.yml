@@ -1,0 +1,31 @@
+agreed:
+  - name-the-conic.1
+  - sum-of-logs.1
+  - cable-drum-layers.2
+  - mast-from-two-angles.1
+  - geometric-from-two-terms.2
+  - ellipse-foci.1
+  - circle-line-clearance.2
+  - breaker-implication.1
+  - boards-with-no-fault.1
+  - complex-quotient.1
+  - spare-links.3
+  - cube-root.3
+  - review-team.3
+  - cube-of-exponentials.2
+  - double-lhopital.2
+  - area-line-parabola.2
+  - mixed-partial.2
+  - oscillating-solution.2
+  - pulse-charge.2
+  - ramp-driven-first-order.2
+  - river-crossing.2
+  - forced-second-order.3
+  - singular-entry.3
+  - divergence-free-field.2
+  - triangle-in-space.2
+  - one-entry-of-inverse.1
+  - curl-at-point.1
+  - potential-toward-point.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - four-summaries.2
+  - second-shift-mean.2
+  - sample-spread.1
+  - sample-from-small-lot.2
+  - spread-from-frequencies.3
+  - redundant-link.1
+  - exactly-two-bad.1
+  - passed-one-test.1
+  - lightning-outages.1
+  - which-supplier.3
+  - corrected-blocks.3
+  - flagged-twice.2
+  - retry-variance.2
+  - fails-in-window.1
+  - density-with-constant.2
+  - off-center-process.2
+  - mean-power-random-voltage.1
+  - timing-race.1
+disagreed: []
+flagged: []

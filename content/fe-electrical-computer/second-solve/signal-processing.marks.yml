@@ -1,0 +1,23 @@
+agreed:
+  - four-tones-sampled.2
+  - rate-after-squaring.2
+  - rate-for-expression.2
+  - tone-from-two-rates.1
+  - rate-with-real-filter.1
+  - reconstructed-tone.2
+  - four-filter-types.1
+  - one-convolution-sample.1
+  - op-amp-filter.2
+  - recursion-with-memory.2
+  - butterworth-order.2
+  - pulse-into-exponential.3
+  - settled-step-output.3
+  - transform-late-geometric.2
+  - classify-a-filter.1
+  - classify-a-filter.2
+  - classify-a-filter.3
+  - largest-pole.2
+  - inverse-two-poles.3
+  - stable-gain-range.1
+disagreed: []
+flagged: []
