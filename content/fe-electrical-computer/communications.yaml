@@ -553,7 +553,7 @@ lessons:
           **Code division** gives each station an orthogonal code of ±1 chips. Multiply the received chips by one code and average: the other stations cancel, leaving +1, −1, or 0 for silence.
       - title: Check bits
         text: |
-          For a **CRC**, append one zero fewer than the generator has bits, and divide by the generator using XOR in place of subtraction. The remainder is sent after the data. For data `101` and generator `111`, dividing `10100` leaves `10`.
+          For a **CRC**, append one zero fewer than the generator has bits, and divide by the generator using XOR in place of subtraction. The remainder is sent after the data. For data `101` and generator `111`, dividing `10100` leaves `01`, so `10101` is sent.
 
           A **Hamming code** corrects one error. Its $r$ parity bits must be able to name any of the $k + r$ positions in the block, or none:
           $$2^r \ge k + r + 1$$
@@ -564,7 +564,7 @@ lessons:
           $$B = (1 + \alpha)R_s$$
           No scheme can reliably exceed the **Shannon capacity**:
           $$C = B\log_2\left(1 + \frac{S}{N}\right)$$
-          Here $S/N$ is a power ratio, never decibels. A 1 MHz channel with $S/N = 7$ can carry 3 Mbit/s. Levels in dBm are decibels above 1 mW, so gains and losses in dB simply add and subtract.
+          Here $S/N$ is a power ratio, never decibels, and noise of one-sided density $N_0$ has the power $N = N_0B$. A 1 MHz channel with $S/N = 7$ can carry 3 Mbit/s. Levels in dBm are decibels above 1 mW, so gains and losses in dB simply add and subtract.
     problems:
       - id: fdm-channel-count
         title: Channels in a frequency-division band

@@ -292,7 +292,7 @@ lessons:
               For a cubic, the product of the two middle coefficients must exceed the constant.
               $$(@{a2})(@{a1}) > K - @{lo}$$
               So $K < @{hi}$. Beyond that, a complex pair crosses into the right half-plane.
-        takeaway: Test every Routh row that contains the gain, since an unstable plant has a minimum gain as well as a maximum.
+        takeaway: Test every Routh row that contains the gain, since a loop can have a minimum stable gain as well as a maximum.
   - id: transient-and-error
     title: Transient Response and Error
     cards:

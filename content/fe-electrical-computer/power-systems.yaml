@@ -13,7 +13,7 @@ lessons:
         text: |
           With **rms** phasors, the complex power into a load is
           $$\mathbf{S} = \mathbf{V}\mathbf{I}^* = P + jQ$$
-          Its angle $\theta$ is the voltage's angle minus the current's, and the power factor is $\cos\theta = P/S$. A lagging (inductive) load has positive $Q$, and a leading one has negative $Q$. For a series impedance, $P = I^2R$ and $Q = I^2X$.
+          Its angle $\theta$ is the voltage's angle minus the current's, and the power factor is $\cos\theta = P/S$. A lagging (inductive) load has positive $Q$, and a leading one has negative $Q$. For a series impedance, $P = I^2R$ and $Q = I^2X$. A single-phase load's instantaneous power swings between $P - S$ and $P + S$.
 
           A 5 kVA load at 0.8 lagging takes 4 kW and 3 kvar. To combine loads, add their $P$ values and their signed $Q$ values, never their kVA.
         figures:

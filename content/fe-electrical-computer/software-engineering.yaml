@@ -737,11 +737,18 @@ lessons:
     cards:
       - title: Counting the work
         text: |
-          Big-O keeps the fastest-growing term and drops constant factors. From slow to fast, the common rates are $\log n$, $\sqrt n$, $n$, $n\log n$, $n^2$ and $2^n$. Binary search is $O(\log n)$, merge sort $O(n\log n)$ and insertion sort $O(n^2)$.
+          Big-O keeps the fastest-growing term and drops constant factors. In order of increasing cost, the common rates are $\log n$, $\sqrt n$, $n$, $n\log n$, $n^2$ and $2^n$. Binary search is $O(\log n)$, merge sort $O(n\log n)$ and insertion sort $O(n^2)$.
 
           A counter that adds a constant makes about $n$ passes, and one that doubles makes about $\log_2 n$. Nested loops multiply when their limits are independent. If the inner limit depends on the outer counter, **add up** the passes instead: $1 + 2 + \cdots + n$ is about $n^2/2$.
 
           To scale a measured time, use a ratio. A quadratic algorithm that takes 2 s needs 18 s for three times the data.
+      - title: Counting recursive work
+        text: |
+          For a recursive algorithm, total the work on each **level** of calls, then add the levels. Dividing the input by a constant at each call gives about $\log n$ levels.
+
+          If the work shrinks by a constant factor from level to level, the top level sets the growth rate. If it grows by a constant factor, the bottom level does. If it stays the same, multiply by the number of levels.
+
+          A procedure that does $n$ operations and then makes three calls of size $n/3$ does $n$ operations on every level, so it is $O(n\log n)$.
       - title: Levels of testing
         text: |
           **Unit** testing checks one routine alone, with stubs standing in for whatever it calls. **Integration** testing checks that units work together across their interfaces. **System** testing checks the complete product against its specification. **Acceptance** testing lets the customer decide whether it meets their needs.

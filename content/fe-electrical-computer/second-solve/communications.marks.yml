@@ -1,0 +1,25 @@
+agreed:
+  - operations-on-spectrum.1
+  - efficiency-from-envelope.1
+  - pulse-train-harmonic.1
+  - burst-spectrum-level.3
+  - filtered-square-power.1
+  - two-tone-am-line.3
+  - sideband-power-peak-limit.3
+  - pcm-bit-rate.2
+  - phase-modulator-new-tone.2
+  - pcm-bandwidth-for-snr.1
+  - multiplier-and-mixer.1
+  - message-bandwidth-on-link.2
+  - two-tone-angle-bandwidth.1
+  - fdm-channel-count.3
+  - cdma-despreading.1
+  - cdma-despreading.2
+  - cdma-despreading.3
+  - cdma-despreading.4
+  - crc-check-bits.1
+  - hamming-qam-bandwidth.3
+  - mixed-rate-tdm.1
+  - shannon-transmit-power.2
+disagreed: []
+flagged: []

@@ -1,0 +1,32 @@
+agreed:
+  - networks-by-reach.1
+  - fields-on-the-wire.1
+  - layer-at-fault.1
+  - layer-at-fault.2
+  - layer-at-fault.3
+  - ring-to-mesh.3
+  - worst-link-failure.1
+  - ring-downtime.3
+  - transfer-with-overhead.2
+  - count-domains.1
+  - equal-subnet-count.1
+  - last-usable-host.3
+  - switch-learning-trace.3
+  - reroute-after-failure.1
+  - longest-prefix-match.1
+  - longest-prefix-match.2
+  - longest-prefix-match.3
+  - longest-prefix-match.4
+  - variable-length-subnets.3
+  - choose-security-test.1
+  - choose-security-test.2
+  - choose-security-test.3
+  - sign-and-encrypt-keys.1
+  - choose-intrusion-system.1
+  - choose-intrusion-system.2
+  - choose-intrusion-system.3
+  - protect-commands.1
+  - share-of-true-alerts.2
+  - addresses-through-firewall.2
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - four-addressing-modes.1
+  - time-from-instruction-mix.2
+  - relative-branch-target.3
+  - byte-on-the-stack.1
+  - faster-unit-slower-clock.2
+  - pipeline-speedup-with-stalls.1
+  - choose-memory-technology.1
+  - choose-memory-technology.2
+  - choose-memory-technology.3
+  - dram-refresh-share.3
+  - flash-logger-life.3
+  - chips-and-decoder.1
+  - end-of-ram.3
+  - partial-decoding-alias.1
+  - choose-a-bus.1
+  - choose-a-bus.2
+  - choose-a-bus.3
+  - serial-transfer-time.1
+  - cache-tag-width.3
+  - two-level-access-time.1
+  - dma-block-size.2
+  - direct-mapped-hits.3
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - responses-from-polynomials.1
+  - feedforward-final-value.2
+  - loop-with-sensor-lag.3
+  - count-unstable-poles.1
+  - count-unstable-poles.2
+  - count-unstable-poles.3
+  - count-unstable-poles.4
+  - nested-loops.3
+  - stabilizing-gain-range.3
+  - step-error.2
+  - overshoot-of-loop.2
+  - frequency-from-step-test.3
+  - disturbance-offset.1
+  - ramp-error-with-damping-limit.1
+  - rate-feedback-design.1
+  - doubling-proportional-gain.1
+  - gain-limit-from-bode.1
+  - function-from-asymptotes.3
+  - pd-gains-for-specs.3
+  - integral-gain-limit.3
+  - phase-margin-with-delay.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - one-byte-four-ways.1
+  - signed-fixed-point.3
+  - three-gate-function.1
+  - sum-and-flags.1
+  - sum-and-flags.2
+  - sum-and-flags.3
+  - sum-and-flags.4
+  - mixed-width-subtraction.3
+  - multiplexer-minterms.1
+  - active-low-decoder.1
+  - simplify-with-de-morgan.1
+  - ripple-counter-rate.1
+  - minimal-product-of-sums.1
+  - map-with-dont-cares.1
+  - cover-the-hazards.1
+  - clock-skew-limits.3
+  - loaded-counter-rate.3
+  - mealy-output-sequence.3
+  - feedback-shift-register.1
+  - d-input-from-table.1
+  - jk-counter-after-many-pulses.1
+  - jk-inputs-from-diagram.1
+disagreed: []
+flagged: []

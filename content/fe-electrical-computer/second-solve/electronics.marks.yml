@@ -1,0 +1,23 @@
+agreed:
+  - converter-outputs.3
+  - diode-behind-divider.2
+  - bridge-ripple-valley.1
+  - scr-average-current.2
+  - zener-worst-case.3
+  - two-diode-states.1
+  - boost-peak-current.1
+  - mosfet-region-current.3
+  - bjt-driven-hard.1
+  - differential-pair-gain.1
+  - divider-bias-vce.3
+  - common-emitter-overall-gain.3
+  - common-source-from-bias.2
+  - bipolar-adc-code.3
+  - two-input-op-amp.2
+  - worst-case-dc-error.3
+  - gain-bandwidth-output.1
+  - overdriven-inverter.2
+  - strain-from-code.3
+  - rtd-bridge-temperature.1
+disagreed: []
+flagged: []

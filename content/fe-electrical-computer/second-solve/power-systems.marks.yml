@@ -1,0 +1,22 @@
+agreed:
+  - powers-from-waveforms.3
+  - power-in-series-load.1
+  - feeder-with-three-loads.1
+  - factor-after-capacitor.3
+  - synchronous-motor-correction.3
+  - motor-capacitor.2
+  - delta-capacitor-bank.1
+  - two-wire-run-length.2
+  - delta-load-power.1
+  - phase-b-current.2
+  - feeder-efficiency.1
+  - delta-through-line.3
+  - short-line-regulation.2
+  - reflected-load-voltage.2
+  - transformer-part-load-efficiency.1
+  - delta-wye-bank-current.1
+  - generator-internal-voltage.1
+  - induction-shaft-torque.3
+  - dc-field-weakening.1
+disagreed: []
+flagged: []

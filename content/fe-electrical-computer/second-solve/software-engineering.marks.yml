@@ -1,0 +1,28 @@
+agreed:
+  - parameter-passing.2
+  - loop-with-div-and-mod.1
+  - print-around-recursion.1
+  - flowchart-output.1
+  - two-branch-recursion.1
+  - array-updated-in-place.1
+  - count-recursive-calls.2
+  - postfix-on-a-stack.2
+  - breadth-first-order.1
+  - binary-search-probes.1
+  - insertion-sort-comparisons.1
+  - linear-probing-miss.2
+  - postorder-from-preorder.1
+  - lowest-test-level.1
+  - lowest-test-level.2
+  - lowest-test-level.3
+  - scale-a-sort.3
+  - test-that-exposes-fault.2
+  - recursion-growth-rate.1
+  - recursion-growth-rate.2
+  - recursion-growth-rate.3
+  - branch-coverage-pair.1
+  - dependent-loop-growth.1
+  - dependent-loop-growth.2
+  - dependent-loop-growth.3
+disagreed: []
+flagged: []
