@@ -2,7 +2,6 @@ title: Circuit Analysis
 field: engineering
 order: 37
 free: true
-draft: true
 exam:
   minutes: 120
   types:
