@@ -3,11 +3,10 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: ['assets/', 'build/', 'vendor/'],
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
+      files: ['*.ts', '*.tsx'],
       excludedFiles: ['*.test.*', 'test/**'],
-      parser: '@typescript-eslint/parser',
-      plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/explicit-function-return-type': [

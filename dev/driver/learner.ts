@@ -52,7 +52,7 @@ export class Learner {
   }
 
   async pickCourse(title: string): Promise<void> {
-    await this.control('textbox').fill(title);
+    await this.control('textbox', /^Search/).fill(title);
     await this.tap(new RegExp(`^${title},`));
   }
 
@@ -92,7 +92,7 @@ export class Learner {
       right || place > 1 ? place : 1 - place;
     switch (question.type) {
       case 'number':
-        return this.control('textbox').fill(
+        return this.control('textbox', 'Your answer').fill(
           right ? question.answerText : `${question.slips[0].value}`,
         );
       case 'choice': {

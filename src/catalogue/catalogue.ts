@@ -32,26 +32,32 @@ export interface Catalogue extends ContentIndex {
 
 export function createCatalogue(source: ContentSource): Catalogue {
   const courses = new Map(source.index.courses.map(it => [it.id, it]));
-  const variantCounts = new Map<string, number>();
+  const areas = new Map(
+    source.index.courses.flatMap(it => it.areas).map(it => [it.id, it]),
+  );
+  const knownQuestions = new Set<string>();
 
   const course: Catalogue['course'] = id => courses.get(courseIdOf(id));
-  const area: Catalogue['area'] = id =>
-    course(id)?.areas.find(it => it.id === areaIdOf(id));
+  const area: Catalogue['area'] = id => areas.get(areaIdOf(id));
   const content: Catalogue['content'] = id => source.loadArea(areaIdOf(id));
 
   function variants(problemId: string): number {
-    if (!variantCounts.has(problemId)) {
-      const areaId = areaIdOf(problemId);
-      for (const lesson of area(areaId)?.lessons ?? []) {
-        for (const [name, count] of lesson.problems) {
-          variantCounts.set(`${areaId}.${name}`, count);
-        }
+    const name = problemId.slice(areaIdOf(problemId).length + 1);
+    for (const { problems } of area(problemId)?.lessons ?? []) {
+      const problem = problems.find(it => it[0] === name);
+      if (problem) {
+        return problem[1];
       }
     }
-    return variantCounts.get(problemId) ?? 0;
+    return 0;
   }
 
-  const has: Catalogue['has'] = id => rowOf(id) <= variants(problemIdOf(id));
+  function has(id: string): boolean {
+    if (!knownQuestions.has(id) && rowOf(id) <= variants(problemIdOf(id))) {
+      knownQuestions.add(id);
+    }
+    return knownQuestions.has(id);
+  }
 
   async function questions(ids: string[]): Promise<Question[]> {
     const found = await Promise.all(

@@ -15,5 +15,3 @@ export const ACHIEVEMENTS = [
   { id: 'first-learned', icon: 'brain', measure: 'learned', target: 1 },
   { id: 'first-exam', icon: 'timer-check', measure: 'exams', target: 1 },
 ] as const satisfies readonly (Goal & { icon: MaterialDesignIconsIconName })[];
-
-export type Achievement = (typeof ACHIEVEMENTS)[number];

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { areaIdOf, courseIdOf } from '../rules/ids';
-import { daysUntilDue } from '../rules/review';
+import { soonestFirst } from '../rules/review';
 import { selectReviewItems, selectToday } from '../store/selectors';
 import type { AreaOutline, CourseOutline } from '../types/content';
 import type { ReviewItem } from '../types/records';
@@ -28,10 +28,7 @@ export function useNotebook(): Notebook {
     const areaIds = [...new Set(all.map(item => areaIdOf(item.questionId)))];
     return {
       scopes: new Set([...areaIds, ...areaIds.map(courseIdOf)]),
-      sorted: all
-        .map(item => ({ item, days: daysUntilDue(item, today) }))
-        .sort((a, b) => a.days - b.days)
-        .map(entry => entry.item),
+      sorted: soonestFirst(all, today),
     };
   }, [all, today]);
 

@@ -5,6 +5,7 @@ import Animated, {
   useAnimatedRef,
   useReducedMotion,
 } from 'react-native-reanimated';
+import { space } from '../config/theme';
 
 /** How much of what comes before stays in view above a place scrolled to. */
 const CONTEXT = 90;
@@ -42,7 +43,10 @@ export function useStageScroll(sceneId: string): StageScroll {
   function measured(change: Partial<typeof sizes>): void {
     const { top, view, content, questionEnd } = Object.assign(sizes, change);
     setPastQuestion(top > questionEnd);
-    setMoreBelow(view > 0 && content - top - view > LAST_ROW);
+    setMoreBelow(
+      view > 0 &&
+        top + view < Math.max(content - LAST_ROW, questionEnd - space.lg),
+    );
   }
 
   return {

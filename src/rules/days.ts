@@ -8,10 +8,22 @@ export function dayOf(moment: Date): Day {
   return lightFormat(moment, 'yyyy-MM-dd');
 }
 
+/** Thousands of review items share a few dozen dates. */
+const dayNumbers = new Map<Day, number>();
+
+function numberOf(day: Day): number {
+  let number = dayNumbers.get(day);
+  if (number === undefined) {
+    number = Date.parse(day) / DAY_MS;
+    dayNumbers.set(day, number);
+  }
+  return number;
+}
+
 export function daysBetween(from: Day, to: Day): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return numberOf(to) - numberOf(from);
 }
 
 export function plusDays(day: Day, days: number): Day {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+  return new Date((numberOf(day) + days) * DAY_MS).toISOString().slice(0, 10);
 }

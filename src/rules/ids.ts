@@ -1,6 +1,13 @@
 /** Ids nest: `<course>.<area>.<problem>.<row>`, and `<course>.<area>.<lesson>`. */
 function leading(id: string, parts: number): string {
-  return id.split('.', parts).join('.');
+  let end = -1;
+  for (let part = 0; part < parts; part++) {
+    end = id.indexOf('.', end + 1);
+    if (end < 0) {
+      return id;
+    }
+  }
+  return id.slice(0, end);
 }
 
 export const courseIdOf = (id: string): string => leading(id, 1);
@@ -11,7 +18,7 @@ export const problemIdOf = (questionId: string): string =>
   leading(questionId, 3);
 
 export const rowOf = (questionId: string): number =>
-  Number(questionId.split('.')[3]);
+  Number(questionId.slice(questionId.lastIndexOf('.') + 1) || NaN);
 
 export const questionIdOf = (problemId: string, row: number): string =>
   `${problemId}.${row}`;

@@ -1,7 +1,7 @@
 import type { Precision } from '../types/content';
 
 /** The power of ten of a number's first digit: 2 for 480, −2 for 0.05. */
-export function leadingPlace(value: number): number {
+function leadingPlace(value: number): number {
   return Number(value.toExponential().split('e')[1]);
 }
 

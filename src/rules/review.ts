@@ -73,6 +73,18 @@ export function isDue(item: ReviewItem, today: Day): boolean {
   return daysUntilDue(item, today) <= 0;
 }
 
+/** Items fall on few dates, so it is the dates that get sorted. */
+export function soonestFirst(items: ReviewItem[], today: Day): ReviewItem[] {
+  const byDays = new Map<number, ReviewItem[]>();
+  for (const item of items) {
+    const days = daysUntilDue(item, today);
+    const group = byDays.get(days) ?? [];
+    byDays.set(days, group);
+    group.push(item);
+  }
+  return [...byDays].sort(([a], [b]) => a - b).flatMap(([, group]) => group);
+}
+
 /** How many right reviews in a row would retire the item. */
 export function reviewsToRetire(item: ReviewItem): number {
   const next = grow(item, item.dueDate);

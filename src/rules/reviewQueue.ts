@@ -1,27 +1,22 @@
 import type { Day, Miss, ReviewItem, Table } from '../types/records';
 import { areaIdOf, problemIdOf, questionIdOf, rowOf } from './ids';
-import { daysUntilDue } from './review';
+import { isDue, soonestFirst } from './review';
 
 export const SESSION_SIZE = 20;
 const NEW_PER_SESSION = 5;
 
-interface Entry {
-  item: ReviewItem;
-  miss?: Miss;
-  days: number;
-}
-
-function choose(due: Entry[]): ReviewItem[] {
-  const missedAt = (entry: Entry): number =>
-    Date.parse(entry.miss?.missedAt ?? '');
-  const fresh = due
-    .filter(entry => entry.miss?.reviewed === false)
-    .sort((a, b) => missedAt(b) - missedAt(a))
-    .slice(0, NEW_PER_SESSION);
-  const rest = due
-    .filter(entry => !fresh.includes(entry))
-    .sort((a, b) => a.days - b.days);
-  return [...fresh, ...rest].slice(0, SESSION_SIZE).map(entry => entry.item);
+function newestUnreviewed(
+  due: ReviewItem[],
+  misses: Table<Miss>,
+): ReviewItem[] {
+  return due
+    .filter(item => item.reps === 0)
+    .map(item => ({ item, miss: misses[problemIdOf(item.questionId)] }))
+    .filter(({ miss }) => miss?.reviewed === false)
+    .map(({ item, miss }) => ({ item, at: Date.parse(miss.missedAt) }))
+    .sort((a, b) => b.at - a.at)
+    .slice(0, NEW_PER_SESSION)
+    .map(({ item }) => item);
 }
 
 /**
@@ -29,18 +24,20 @@ function choose(due: Entry[]): ReviewItem[] {
  * over half of what is left must go next, or its items would end up together.
  */
 function interleave(questionIds: string[]): string[] {
-  const left = [...questionIds];
+  const left = questionIds.map(id => ({ id, area: areaIdOf(id) }));
   const queue: string[] = [];
   let lastArea = '';
-  const differs = (id: string): boolean => areaIdOf(id) !== lastArea;
-  const crowds = (id: string): boolean =>
-    left.filter(other => areaIdOf(other) === areaIdOf(id)).length * 2 >
-    left.length;
   while (left.length > 0) {
-    const others = left.filter(differs);
-    const next = others.find(crowds) ?? others[0] ?? left[0];
-    queue.push(...left.splice(left.indexOf(next), 1));
-    lastArea = areaIdOf(next);
+    const counts = new Map<string, number>();
+    left.forEach(({ area }) => counts.set(area, (counts.get(area) ?? 0) + 1));
+    const others = left.filter(({ area }) => area !== lastArea);
+    const crowding = others.find(
+      ({ area }) => (counts.get(area) ?? 0) * 2 > left.length,
+    );
+    const next = crowding ?? others[0] ?? left[0];
+    left.splice(left.indexOf(next), 1);
+    queue.push(next.id);
+    lastArea = next.area;
   }
   return queue;
 }
@@ -61,17 +58,19 @@ export function buildQueue(
   today: Day,
   variantsOf: (problemId: string) => number,
 ): string[] {
-  const due = items
-    .map(item => ({ item, days: daysUntilDue(item, today) }))
-    .filter(entry => entry.days <= 0)
-    .map(({ item, days }) => ({
-      item,
-      days,
-      miss: item.reps === 0 ? misses[problemIdOf(item.questionId)] : undefined,
-    }));
+  const due = soonestFirst(
+    items.filter(item => isDue(item, today)),
+    today,
+  );
+  const chosen = new Set([
+    ...newestUnreviewed(due, misses),
+    ...due.slice(0, SESSION_SIZE),
+  ]);
   return interleave(
-    choose(due).map(item =>
-      variantToAsk(item, variantsOf(problemIdOf(item.questionId))),
-    ),
+    [...chosen]
+      .slice(0, SESSION_SIZE)
+      .map(item =>
+        variantToAsk(item, variantsOf(problemIdOf(item.questionId))),
+      ),
   );
 }

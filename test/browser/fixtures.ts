@@ -3,7 +3,7 @@ import { Learner } from '../../dev/driver/learner';
 
 /** Every test also fails on a console error, or a request that leaves localhost. */
 export const test = base.extend({
-  async learner({ page, baseURL }, use) {
+  async learner({ page, baseURL }, run) {
     const faults = [];
     page.on('pageerror', error => faults.push(error.stack));
     page.on(
@@ -18,7 +18,7 @@ export const test = base.extend({
         faults.push(request.url());
       }
     });
-    await use(new Learner(page));
+    await run(new Learner(page));
     expect(faults).toEqual([]);
   },
 });

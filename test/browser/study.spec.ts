@@ -121,7 +121,7 @@ test('two whole lessons, with every type, are done by keyboard alone', async ({
   };
 
   await learner.startLesson('How Far, How Fast');
-  await expect(learner.control('textbox')).toBeFocused();
+  await expect(learner.control('textbox', 'Your answer')).toBeFocused();
   await page.keyboard.type('25 m/s\n');
   await learner.tap('Continue');
   await learner.answer(true, true, true, true);

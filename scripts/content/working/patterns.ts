@@ -26,6 +26,6 @@ function balanced(open: string, close: string): RegExp {
 export const BRACED = balanced('{', '}');
 export const BRACKETED = balanced('(', ')');
 export const NUMERAL = /(?<![\d.])(?:\d*\.\d+|\d+)(?!\.?\d)…?/;
-export const TIMES_TEN = / ?\\(?:times|cdot) ?10\^\{[-+]?\d+\}/;
+const TIMES_TEN = / ?\\(?:times|cdot) ?10\^\{[-+]?\d+\}/;
 export const NUMBER = pattern`${NUMERAL}${TIMES_TEN}?`;
 export const COMMA_GROUPED = /(?<![\d.]|\d,)[1-9]\d{0,2}(?:,\d{3})+(?!,?\d)/;

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -13,6 +13,7 @@ import { IconButton } from '../common/IconButton';
 import { layout } from '../common/layout';
 import { speechOf, TileFace, tileStyles } from './TileFace';
 import type { AnswerInputProps } from './types';
+import { widestWord } from './widestWord';
 
 interface OrderInputProps extends AnswerInputProps<OrderKey> {
   /** Scrolls when a step is dragged to its edge. */
@@ -35,6 +36,10 @@ export function OrderInput({
       ).map(String),
     [answer, question, seed],
   );
+
+  // Where a step needs the whole width, its arrows wrap below it.
+  const flexBasis =
+    widestWord(question, question.steps) * useWindowDimensions().fontScale;
 
   function move(from: number, to: number): void {
     if (from !== to) {
@@ -63,23 +68,25 @@ export function OrderInput({
             total: steps.length,
             step,
           })}
-          style={[layout.row, styles.step]}
+          style={[layout.row, styles.step, { flexBasis }]}
         >
           <Icon name="drag-vertical" size={20} color={colors.faint} />
           <TileFace question={question} text={text} />
         </View>
-        <IconButton
-          icon="chevron-up"
-          label={t('player.moveUp', { step })}
-          disabled={index === 0}
-          onPress={() => move(index, index - 1)}
-        />
-        <IconButton
-          icon="chevron-down"
-          label={t('player.moveDown', { step })}
-          disabled={index === steps.length - 1}
-          onPress={() => move(index, index + 1)}
-        />
+        <View style={styles.arrows}>
+          <IconButton
+            icon="chevron-up"
+            label={t('player.moveUp', { step })}
+            disabled={index === 0}
+            onPress={() => move(index, index - 1)}
+          />
+          <IconButton
+            icon="chevron-down"
+            label={t('player.moveDown', { step })}
+            disabled={index === steps.length - 1}
+            onPress={() => move(index, index + 1)}
+          />
+        </View>
       </View>
     );
   }
@@ -104,6 +111,19 @@ export function OrderInput({
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
-  step: { flex: 1, gap: 2, paddingLeft: space.xs, paddingVertical: space.sm },
+  tile: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+  },
+  arrows: { flexDirection: 'row' },
+  step: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 2,
+    paddingLeft: space.xs,
+    paddingVertical: space.sm,
+  },
 });

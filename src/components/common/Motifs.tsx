@@ -43,10 +43,10 @@ const DRAWINGS: Record<Field, string[]> = {
 };
 
 const PLACES = [
-  { top: '24%', left: -14, transform: [{ rotate: '-12deg' }] },
+  { top: '29%', left: -14, transform: [{ rotate: '-12deg' }] },
   { top: '40%', right: -10, transform: [{ rotate: '10deg' }] },
-  { top: '60%', left: -8, transform: [{ rotate: '8deg' }] },
-  { top: '74%', right: -12, transform: [{ rotate: '-10deg' }] },
+  { top: '54%', left: -8, transform: [{ rotate: '8deg' }] },
+  { top: '63%', right: -12, transform: [{ rotate: '-10deg' }] },
 ] as const;
 
 /** Faint drawings at a world's edges. The centre stays calm. */

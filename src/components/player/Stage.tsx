@@ -86,7 +86,7 @@ export function Stage({ scene, aids, controls }: StageProps): ReactElement {
       {scene.solution && scroll.pastQuestion && (
         <BackToQuestion onPress={scroll.toQuestion} />
       )}
-      {input && scroll.moreBelow && <MoreBelow />}
+      {scroll.moreBelow && <MoreBelow />}
     </Dock>
   );
 }

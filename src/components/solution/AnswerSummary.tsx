@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
@@ -47,8 +47,9 @@ export function AnswerSummary({
     question.type !== 'match' &&
     words.length <= SHORT_TEXT + lines.length * SHORT_LINE;
   const least = short ? NARROW : WIDE;
-  const flexBasis =
-    Math.max(least, widestWord(question, lines.flat()) + space.xl) * fontScale;
+  const roomFor = (texts: string[]): number =>
+    (widestWord(question, texts) + space.xl) * fontScale;
+  const flexBasis = Math.max(least * fontScale, roomFor(lines.flat()));
 
   return (
     <View
@@ -61,17 +62,24 @@ export function AnswerSummary({
         {title}
       </AppText>
       {lines.map((line, at) => (
-        <View key={at} style={layout.row}>
-          {question.type === 'order' && (
-            <AppText variant="label" color={color}>
-              {at + 1}
-            </AppText>
-          )}
+        <View key={at} style={styles.line}>
           {line.map((text, side) => (
-            <Fragment key={side}>
+            <View
+              key={side}
+              style={[
+                layout.row,
+                styles.part,
+                { flexBasis: roomFor(lines.map(it => it[side])) },
+              ]}
+            >
+              {question.type === 'order' && (
+                <AppText variant="label" color={color}>
+                  {at + 1}
+                </AppText>
+              )}
               {side > 0 && <Icon name="arrow-right" size={16} color={color} />}
               <TileFace question={question} text={text} />
-            </Fragment>
+            </View>
           ))}
         </View>
       ))}
@@ -80,6 +88,8 @@ export function AnswerSummary({
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  part: { flexGrow: 1, flexShrink: 1 },
   summary: {
     flexGrow: 1,
     flexShrink: 1,
