@@ -203,9 +203,9 @@ lessons:
         skill: 1
         kind: chain
         variants:
-          - {a: 4, b: 6, c: 5, M: 4.2}
-          - {a: 3, b: 6, c: 9, M: 3.8}
-          - {a: 2, b: 4, c: 10, M: 4.4}
+          - {a: 5, b: 6, c: 9, M: 4.2}
+          - {a: 4, b: 7, c: 9, M: 3.75}
+          - {a: 2, b: 4, c: 8, M: 4.5}
         let:
           n: a + b + c
           S: 2 * a + 3 * b + 4 * c
@@ -229,9 +229,9 @@ lessons:
               why: That is $k$, the number who gave a 5. The other @{n} customers count too.
             - value: S + 5 * K
               why: That is the sum of all the ratings, not the number of them.
-            - value: n + round((M * n - S) / 5)
+            - value: n + (M * n - S) / 5
               why: That divides the sum by @{n} only. The $k$ customers add to the count as well as to the sum.
-        verify: near(a * (M - 2) + b * (M - 3) + c * (M - 4), (answer - a - b - c) * (5 - M))
+        verify: answer == round(answer) and near(a * (M - 2) + b * (M - 3) + c * (M - 4), (answer - a - b - c) * (5 - M))
         steps:
           - title: Write the sum and the count
             text: |

@@ -33,7 +33,7 @@ lessons:
               height 140
       - title: Solids and scaling
         text: |
-          A prism or cylinder has a volume of base area times height, which for a cylinder is $\pi r^2 h$. A cone holds one third as much, and a sphere holds $\frac43\pi r^3$. Surface area is the total area of the faces, so a cube's is $6s^2$.
+          A prism or cylinder has a volume of base area times height, which for a cylinder is $\pi r^2 h$. A cone with the same base and height holds one third as much, and a sphere holds $\frac43\pi r^3$. Surface area is the total area of the faces, so a cube's is $6s^2$.
 
           If every length is multiplied by $k$, areas are multiplied by $k^2$ and volumes by $k^3$. A model built 10 times as large needs 100 times the paint and holds 1,000 times as much.
     problems:
@@ -646,6 +646,8 @@ lessons:
         text: |
           The circle with center $(h, k)$ and radius $r$ is
           $$(x - h)^2 + (y - k)^2 = r^2$$
+          Any point of the circle, put into the left side, gives $r^2$. Averaging the coordinates of the ends of a diameter gives the center.
+
           If the equation is expanded, divide so that $x^2$ and $y^2$ have coefficient 1. Then complete both squares, adding the same amounts to the right side.
 
           For $x^2 + 2x + y^2 - 12y = 12$, add 1 and 36.

@@ -686,7 +686,7 @@ lessons:
             text: |
               There $y = 0$, so the $y$-term drops out.
               $$\begin{aligned} @{A}x &= @{D} \\ x &= @{frac(D, A)} \end{aligned}$$
-        takeaway: Every line parallel to Ax + By = C has the same left side and a different constant.
+        takeaway: Every line parallel to Ax + By = C can be written with the same left side and a different constant.
       - id: slide-onto-a-point
         title: Sliding a line onto a point
         skill: 5

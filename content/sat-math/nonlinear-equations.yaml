@@ -308,7 +308,7 @@ lessons:
               $$@{poly([a, -B, -d])} = 0$$
           - title: See what happens when the solutions are added
             text: |
-              In the quadratic formula they differ only in the sign before the root. The roots cancel in the sum, leaving $-\frac{b}{a}$.
+              In the quadratic formula they differ only in the sign before the square root. Those square roots cancel in the sum, leaving $-\frac{b}{a}$.
           - title: Put in the coefficients
             text: |
               Here $a = @{a}$ and $b = -@{B}$.

@@ -273,7 +273,7 @@ lessons:
           | $x$ is 4 less than twice $y$ | $x = 2y - 4$ |
           | at least 5 times as many $x$ as $y$ | $x \ge 5y$ |
 
-          The multiplier goes on the **smaller** quantity, to bring it up to the larger. If unsure, try numbers that fit the words, such as $y = 2$ and $x = 11$ in the last row, and see whether they fit your symbols.
+          In the last row, the 5 goes on the **smaller** quantity, to bring it up toward the larger. If unsure, try numbers that fit the words, such as $y = 2$ and $x = 11$, and see whether they fit your symbols.
       - title: Round toward what is allowed
         text: |
           A club has \$200 for a \$35 setup fee and posters at \$12 each.
@@ -808,4 +808,4 @@ lessons:
               Put $y = @{m}x + @{b}$ into the second boundary.
               $$\begin{aligned} @{A}x + @{B}(@{m}x + @{b}) &= @{C} \\ @{A + B * m}x &= @{C - B * b} \\ x &= @{X} \end{aligned}$$
               Both symbols allow equality, so the corner counts, and $q = @{m}(@{X}) + @{b} = @{Y}$.
-        takeaway: The greatest or least coordinate in a region with straight edges is found at a corner.
+        takeaway: A region that lies under both a rising line and a falling line is highest at the corner where they cross.

@@ -1,0 +1,21 @@
+agreed:
+  - square-minus-product.3
+  - the-other-factor.1
+  - one-coefficient.1
+  - factor-of-a-cubic.3
+  - hidden-difference-of-squares.1
+  - least-middle-coefficient.1
+  - isolate-subtracted-variable.1
+  - vertex-form-constants.2
+  - isolate-under-root.1
+  - cubic-with-three-constants.1
+  - isolate-a-denominator.3
+  - factor-holding-a-constant.1
+  - fractional-power-of-product.2
+  - cancel-a-binomial.3
+  - leftover-fraction.1
+  - subtract-unlike-fractions.1
+  - root-inside-a-root.3
+  - sum-of-two-powers.2
+disagreed: []
+flagged: []

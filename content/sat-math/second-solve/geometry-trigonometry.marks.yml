@@ -1,0 +1,23 @@
+agreed:
+  - isosceles-between-parallels.1
+  - cylinder-from-circumference.3
+  - enough-for-congruence.2
+  - trapezoid-under-parallel.2
+  - block-cut-into-cubes.3
+  - similar-solids-volume.3
+  - altitude-to-hypotenuse.1
+  - unit-circle-values.1
+  - area-from-diagonal.2
+  - sine-equals-cosine.3
+  - leg-from-tangent.2
+  - tangent-in-a-quadrant.1
+  - two-special-triangles.2
+  - equilateral-in-a-circle.3
+  - circle-from-diameter.3
+  - sector-from-arc.1
+  - radius-from-expanded-form.2
+  - arc-from-base-angle.1
+  - arc-between-tangents.1
+  - area-from-chord.2
+disagreed: []
+flagged: []

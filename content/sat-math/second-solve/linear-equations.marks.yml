@@ -1,0 +1,23 @@
+agreed:
+  - subtracted-group.1
+  - multiple-of-a-group.3
+  - constants-and-outcomes.1
+  - two-fractions-one-group.3
+  - solution-in-terms-of-k.2
+  - true-for-every-x.3
+  - constant-in-two-places.1
+  - shifted-model-meaning.2
+  - intercept-from-table.1
+  - sensor-change.1
+  - trade-off-slope.2
+  - flat-then-per-pound.3
+  - function-from-two-facts.3
+  - silo-fraction-left.1
+  - standard-form-from-graph.1
+  - parallel-x-intercept.1
+  - slide-onto-a-point.2
+  - perpendicular-coefficient.1
+  - intercepts-in-a-ratio.2
+  - perpendicular-on-axis.3
+disagreed: []
+flagged: []

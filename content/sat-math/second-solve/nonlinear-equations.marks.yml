@@ -1,0 +1,21 @@
+agreed:
+  - positive-solution.2
+  - square-completed-in-order.2
+  - cubic-by-grouping.1
+  - number-under-the-root.1
+  - perimeter-from-area.1
+  - quadratic-in-disguise.1
+  - sum-of-solutions.2
+  - line-crosses-parabola.1
+  - one-root-a-multiple.2
+  - integers-with-no-solution.3
+  - shift-until-tangent.3
+  - point-of-tangency.3
+  - negative-absolute-solution.1
+  - radical-solution-set.2
+  - two-absolute-values-alike.2
+  - rational-with-a-trap.2
+  - gap-between-solutions.2
+  - least-constant-under-root.3
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - graph-into-rule.3
+  - vertex-in-context.1
+  - root-function-from-table.3
+  - coefficient-from-parabola.3
+  - greatest-revenue.3
+  - equal-outputs-and-minimum.3
+  - four-models-in-words.1
+  - half-life-in-other-units.2
+  - shifted-exponential-graph.2
+  - back-to-the-start.1
+  - yearly-rate-from-months.1
+  - three-constants-three-values.1
+  - cubic-from-graph.3
+  - vertex-after-shift.2
+  - rational-from-graph.1
+  - zeros-after-shift.3
+  - shift-for-three-intercepts.3
+  - undo-a-translation.2
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - total-from-difference.2
+  - mass-of-a-cube.1
+  - rate-with-letters.1
+  - linked-ratios.3
+  - ratio-after-a-transfer.3
+  - two-densities.3
+  - one-factor-four-ways.1
+  - whole-from-the-rest.3
+  - leak-in-liters.2
+  - area-on-a-second-map.2
+  - concrete-in-cubic-yards.2
+  - drying-fruit.2
+  - more-than-doubling.1
+  - rank-the-offers.1
+  - price-before-two-changes.1
+  - chain-of-comparisons.3
+  - missing-factor-change.2
+  - same-percent-up-and-down.1
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - one-drawn-one-written.3
+  - sum-without-solving.1
+  - system-with-fractions.1
+  - same-line-two-constants.2
+  - every-solution-at-once.2
+  - scrambled-no-solution.2
+  - choose-the-system.3
+  - pallets-on-a-truck.3
+  - price-of-third-order.2
+  - ratio-rule-and-space.3
+  - ride-and-run.3
+  - most-premium-items.3
+  - two-groups-change.2
+  - inequality-with-fraction.3
+  - sort-four-points.2
+  - inequality-from-region.2
+  - integers-at-one-height.3
+  - constant-from-solution-set.2
+  - highest-point-of-region.3
+disagreed: []
+flagged: []
