@@ -390,7 +390,7 @@ lessons:
             text: |
               The line is straight, so any other point would give the same ratio.
               $$k = \frac{@{10 * m}}{@{L1 - L0}} = @{10 * m / (L1 - L0)}\ \text{N/m}$$
-        takeaway: A spring constant is force per unit of stretch, which is the slope only on a graph of force against length.
+        takeaway: A spring constant is force per unit of stretch, which is the slope only on a graph of force against length or stretch.
       - id: acceleration-force-graph
         title: Mass and friction from one graph
         skill: 3

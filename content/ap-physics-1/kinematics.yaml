@@ -405,7 +405,7 @@ lessons:
             - value: c / 4
               why: That uses $v^2 = 2ad$ at the last point, but the cart was already moving at the mark.
             - value: (sqrt(c) - sqrt(b)) / 2
-              why: That divides the change in speed by the distance. Acceleration is the change in speed per unit of time.
+              why: That divides the change in speed by the distance. Acceleration is the change in velocity per unit of time.
         verify: T = (sqrt(c) - sqrt(b)) / answer; near(integrate(f(t) = sqrt(b) + answer * t, 0, T), 2)
         steps:
           - title: Match the graph to a kinematic equation

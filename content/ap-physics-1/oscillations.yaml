@@ -378,7 +378,7 @@ lessons:
               y -8..8 "x (cm)" step=2
               fn -@{A}*sin(2*pi*x/@{T})
         choice:
-          show: '$@{it[1]}\sin(@{it[2]}\pi t)$'
+          show: '$@{it[1]}\sin(@{coef(it[2], "\pi")} t)$'
           right: {value: '[-A, 2 / T]'}
           wrong:
             - value: '[A, 2 / T]'
@@ -785,4 +785,4 @@ lessons:
             text: |
               The period goes as the square root of the total mass.
               $$T' = \sqrt{@{N}}\,T = @{frac(r)}T$$
-        takeaway: Mass that sticks to a moving oscillator removes energy, so the amplitude shrinks as the period grows.
+        takeaway: Mass dropped straight onto a moving horizontal oscillator removes energy, so the amplitude shrinks as the period grows.

@@ -16,7 +16,7 @@ lessons:
           If the torque varies, the work is the area under its graph against **angle**.
 
           A 3 N·m torque acting through 12 rad does 36 J of work. That brings a wheel with $I = 2$ kg·m² from rest to 6 rad/s. When gravity does the work, use the change in height of the center of mass.
-      - title: Rolling is sliding plus spinning
+      - title: Rolling is translation plus rotation
         text: |
           An object that rolls without slipping has $v = R\omega$ and $a = R\alpha$. Each point's velocity is the center's velocity plus its velocity around the center.
 

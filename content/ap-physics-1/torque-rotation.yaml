@@ -568,7 +568,7 @@ lessons:
           - title: Check against the center of mass
             text: |
               It lies at Q. Points P, R and S are $d$, $2d$ and $3d$ from it, and the rotational inertia grows in that order.
-        takeaway: Rotational inertia grows with the distance of the axis from the center of mass.
+        takeaway: Among parallel axes, rotational inertia grows with the distance of the axis from the center of mass.
       - id: shift-between-axes
         title: Moving from one off-center axis to another
         skill: 4

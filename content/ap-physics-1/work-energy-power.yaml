@@ -475,7 +475,7 @@ lessons:
             text: |
               The coasting starts from a height $h$.
               $$h + @{frac(f)}h = @{frac(1 + f)}h$$
-        takeaway: Split an energy problem at any collision, since mechanical energy does not carry across it.
+        takeaway: Split an energy problem at any inelastic collision, since mechanical energy does not carry across it.
       - id: dropped-on-spring
         title: A block dropped onto a spring
         skill: 5

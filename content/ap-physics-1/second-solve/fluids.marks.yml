@@ -1,0 +1,21 @@
+agreed:
+  - block-on-end.3
+  - two-cubes.3
+  - deeper-dive.3
+  - two-layer-graph.1
+  - narrow-necked-flask.1
+  - pistons-at-two-heights.3
+  - rank-buoyant-forces.1
+  - lowering-a-cylinder.1
+  - beaker-on-a-scale.1
+  - anchor-overboard.1
+  - tether-is-cut.2
+  - between-oil-and-water.2
+  - pipe-that-branches.2
+  - four-pipe-sections.1
+  - falling-stream.1
+  - pressurized-tank.2
+  - jets-from-two-holes.3
+  - standpipe-flow-meter.2
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - tile-center.3
+  - truck-pushes-car.1
+  - rope-on-ice.1
+  - hanging-in-a-bus.1
+  - pulled-aside.1
+  - swapped-blocks.3
+  - rank-friction.1
+  - book-against-wall.1
+  - spring-length-graph.2
+  - acceleration-force-graph.3
+  - spring-on-rough-slope.1
+  - pull-the-top-block.2
+  - denser-planet.1
+  - coins-on-turntable.1
+  - elevator-scale-graph.2
+  - weighing-two-planets.1
+  - ferris-wheel-readings.3
+  - conical-pendulum.1
+disagreed: []
+flagged: []

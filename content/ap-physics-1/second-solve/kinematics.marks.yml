@@ -1,0 +1,21 @@
+agreed:
+  - bumper-acceleration.1
+  - four-instants.1
+  - acceleration-area.1
+  - video-frames.2
+  - crossing-lines.1
+  - back-to-start.1
+  - passing-train.1
+  - what-observers-share.1
+  - later-interval.1
+  - speed-squared-graph.2
+  - delayed-drop.1
+  - meeting-in-midair.1
+  - difference-on-grid.3
+  - cornering-acceleration.1
+  - higher-and-slower.3
+  - component-graphs.3
+  - accelerating-launcher.3
+  - angle-from-shape.2
+disagreed: []
+flagged: []

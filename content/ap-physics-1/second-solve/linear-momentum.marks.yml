@@ -1,0 +1,21 @@
+agreed:
+  - momentum-graph-force.2
+  - rank-pulses.1
+  - equal-energy-stops.3
+  - force-sensor-rebound.1
+  - beads-on-a-scale.1
+  - force-plate-jump.2
+  - center-velocity-after.3
+  - leaking-cart.1
+  - mass-from-position-graph.3
+  - block-on-free-wedge.1
+  - sprung-apart-slide.1
+  - shell-splits-at-top.1
+  - four-outcomes.1
+  - right-angle-stick.2
+  - deflected-puck.2
+  - elastic-rebound-mass.2
+  - spring-bumper-energy.1
+  - three-fragments.1
+disagreed: []
+flagged: []

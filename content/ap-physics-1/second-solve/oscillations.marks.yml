@@ -1,0 +1,21 @@
+agreed:
+  - which-force-graph.1
+  - period-from-acceleration-data.1
+  - vertical-spring-top.2
+  - pendulum-graph-gravity.1
+  - two-clocks-abroad.2
+  - mass-from-two-periods.3
+  - detector-trace-distance.3
+  - place-from-velocity.1
+  - equation-from-trace.2
+  - heavier-and-farther.1
+  - amplitude-from-acceleration.1
+  - time-near-an-end.1
+  - launched-off-center.3
+  - speed-from-energy-parabola.2
+  - where-speed-is-a-fraction.1
+  - pendulum-and-peg.1
+  - kinetic-energy-trace.3
+  - clay-at-equilibrium.2
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - torque-angle-graph.1
+  - points-on-a-tire.1
+  - same-string-two-wheels.1
+  - swinging-rod-tip.2
+  - shape-from-ramp-data.3
+  - friction-while-rolling.2
+  - puck-past-a-post.2
+  - equal-momentum-flywheels.2
+  - torque-time-reversal.1
+  - motor-torque-from-graph.3
+  - projectile-about-launch.1
+  - rod-struck-off-center.1
+  - rank-orbit-points.1
+  - dropping-the-weights.1
+  - ring-on-disk.2
+  - raising-an-orbit.2
+  - ellipse-energy-trade.2
+  - clay-hits-pivoted-rod.2
+disagreed: []
+flagged: []

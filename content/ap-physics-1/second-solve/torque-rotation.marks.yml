@@ -1,0 +1,21 @@
+agreed:
+  - turntable-reverses.3
+  - twice-the-time.1
+  - belt-drive.2
+  - spool-and-falling-block.1
+  - remaining-turns.1
+  - rim-acceleration-graph.3
+  - stepped-wheel-torque.1
+  - broom-cut-in-two.1
+  - meterstick-pivot-force.2
+  - rod-held-aside.1
+  - bridge-sensor-graph.2
+  - ladder-friction.3
+  - rank-axes.1
+  - shift-between-axes.2
+  - weight-or-pull.1
+  - inertia-from-graph.3
+  - loaded-rod-released.1
+  - heavy-pulley.3
+disagreed: []
+flagged: []

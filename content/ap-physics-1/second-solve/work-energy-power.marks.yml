@@ -1,0 +1,21 @@
+agreed:
+  - rank-kinetic.1
+  - second-push.1
+  - angled-push-friction.1
+  - throw-on-a-train.2
+  - where-it-turns-back.2
+  - kinetic-energy-graph.2
+  - hanging-spring-energy.2
+  - lowering-a-bucket.1
+  - bar-chart-friction.2
+  - lifting-a-probe.2
+  - atwood-extra-rise.1
+  - dropped-on-spring.1
+  - conveyor-power.1
+  - trapped-in-a-well.1
+  - power-of-steady-push.1
+  - tow-rope-power.2
+  - up-and-back-down.1
+  - constant-power-cart.1
+disagreed: []
+flagged: []
