@@ -247,7 +247,7 @@ lessons:
             - value: '[3 * s, s, 3]'
               why: That puts the long leg opposite the 30° angle, making the height $@{surd(3, h)}$.
             - value: '[4 * s, 4 * s, 3]'
-              why: That takes the slanted side, @{c}, as the height.
+              why: That multiplies the base by the slanted side, @{c}. The area is half the base times the perpendicular height, @{h}.
         verify: 'AC = c * sind(105) / sind(45); near(answer[1] + answer[2] * sqrt(answer[3]), c * AC * sind(30) / 2)'
         steps:
           - title: Drop a perpendicular that keeps both known angles

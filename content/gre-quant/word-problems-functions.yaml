@@ -382,7 +382,7 @@ lessons:
           right: {value: D / h^2}
           wrong:
             - value: D / (2 * h)^2
-              why: That applies the full @{r}% in each six-month period. The rate for a period is @{r / 2}%.
+              why: That takes the interest on the interest to be @{r}% of @{r}% of the deposit. The rate for six months is @{r / 2}%.
             - value: D / h
               why: That is the interest for the first six months, on which the extra \$@{D} is earned.
             - value: D / (2 * h)

@@ -1,0 +1,30 @@
+agreed:
+  - only-one-language.1
+  - striped-banner.1
+  - limits-on-an-overlap.1
+  - limits-on-an-overlap.2
+  - limits-on-an-overlap.3
+  - multiples-of-exactly-one.1
+  - three-workshops.1
+  - three-workshops.2
+  - three-workshops.3
+  - even-with-different-digits.3
+  - four-counts.1
+  - at-least-one-alarm.1
+  - small-and-large-committees.1
+  - small-and-large-committees.2
+  - small-and-large-committees.3
+  - panel-with-both-kinds.2
+  - neither-event.1
+  - neither-event.2
+  - neither-event.3
+  - no-two-side-by-side.3
+  - mean-with-a-gap.3
+  - matching-socks.1
+  - unseen-first-draw.1
+  - probabilities-from-the-mean.2
+  - expected-larger-card.2
+  - replacement-with-unknown-counts.1
+  - replacement-with-unknown-counts.2
+disagreed: []
+flagged: []

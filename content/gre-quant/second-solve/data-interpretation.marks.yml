@@ -1,0 +1,31 @@
+agreed:
+  - rank-the-top-segments.1
+  - table-with-blanks.3
+  - greatest-percent-rise.1
+  - greatest-percent-rise.2
+  - greatest-percent-rise.3
+  - change-in-a-share.2
+  - graph-of-growth-rates.1
+  - graph-of-growth-rates.2
+  - graph-of-growth-rates.3
+  - profit-between-two-lines.1
+  - amount-from-an-angle.1
+  - interval-of-the-median.1
+  - interval-of-the-median.2
+  - interval-of-the-median.3
+  - extend-the-trend.1
+  - sector-after-growth.3
+  - mean-from-a-histogram.1
+  - mean-from-a-histogram.2
+  - mean-from-a-histogram.3
+  - conditions-on-a-scatterplot.1
+  - part-of-a-sector.2
+  - one-cell-four-bases.2
+  - what-a-survey-forces.1
+  - shares-of-unknown-totals.1
+  - shares-of-unknown-totals.2
+  - shares-of-unknown-totals.3
+  - share-down-amount-up.3
+  - combined-rate-from-totals.1
+disagreed: []
+flagged: []

@@ -1,0 +1,29 @@
+agreed:
+  - four-quotients.1
+  - squares-and-a-difference.3
+  - cyclic-system.2
+  - two-equations-three-letters.1
+  - two-equations-three-letters.2
+  - two-equations-three-letters.3
+  - reciprocal-fourth-powers.1
+  - one-of-each.3
+  - reciprocal-base.2
+  - the-other-root.3
+  - root-equation.2
+  - difference-of-powers-equation.3
+  - roots-against-roots.1
+  - roots-against-roots.2
+  - roots-against-roots.3
+  - integer-root-coefficients.2
+  - range-through-an-equation.2
+  - two-products-compared.1
+  - two-products-compared.2
+  - two-products-compared.3
+  - constants-from-a-range.2
+  - least-product.1
+  - variable-on-both-sides-of-bars.3
+  - cubes-against-mixed-terms.1
+  - cubes-against-mixed-terms.2
+  - cubes-against-mixed-terms.3
+disagreed: []
+flagged: []

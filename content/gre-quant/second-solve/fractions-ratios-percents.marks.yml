@@ -1,0 +1,31 @@
+agreed:
+  - distant-decimal-digit.2
+  - fractions-near-a-half.1
+  - bounded-sum-of-reciprocals.1
+  - bounded-sum-of-reciprocals.2
+  - bounded-sum-of-reciprocals.3
+  - fractions-of-the-rest.1
+  - leading-zeros.3
+  - nearly-equal-quotients.1
+  - nearly-equal-quotients.2
+  - nearly-equal-quotients.3
+  - share-from-difference.2
+  - leaking-valve.2
+  - linked-ratios.1
+  - map-area.3
+  - merged-offices.1
+  - merged-offices.2
+  - merged-offices.3
+  - ratio-after-transfer.2
+  - percent-phrases.1
+  - price-before-discount-and-tax.1
+  - two-depreciating-machines.1
+  - two-depreciating-machines.2
+  - two-depreciating-machines.3
+  - rise-and-cut-in-dollars.1
+  - rise-and-cut-in-dollars.2
+  - rise-and-cut-in-dollars.3
+  - three-towns.3
+  - income-after-rent.1
+disagreed: []
+flagged: []

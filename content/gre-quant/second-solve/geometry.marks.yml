@@ -1,0 +1,31 @@
+agreed:
+  - bend-between-parallels.2
+  - polygons-from-angles.1
+  - chained-isosceles.2
+  - altitude-to-hypotenuse.1
+  - altitude-to-hypotenuse.2
+  - altitude-to-hypotenuse.3
+  - thirty-and-forty-five.1
+  - parallel-cut-from-areas.3
+  - isosceles-trapezoid.2
+  - perimeter-and-diagonal.1
+  - sector-perimeter.3
+  - radius-from-tangent.1
+  - ring-around-a-polygon.1
+  - ring-around-a-polygon.2
+  - ring-around-a-polygon.3
+  - overlapping-circles.1
+  - box-from-faces.3
+  - looks-like-a-square.1
+  - looks-like-a-square.2
+  - looks-like-a-square.3
+  - side-facing-an-obtuse-angle.1
+  - side-facing-an-obtuse-angle.2
+  - side-facing-an-obtuse-angle.3
+  - rod-in-a-tank.1
+  - drilled-cube.2
+  - angle-from-a-median.1
+  - angle-from-a-median.2
+  - angle-from-a-median.3
+disagreed: []
+flagged: []

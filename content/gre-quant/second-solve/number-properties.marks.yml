@@ -1,0 +1,32 @@
+agreed:
+  - fewest-square-tiles.1
+  - remainder-of-expression.1
+  - divisors-that-are-multiples.1
+  - complete-the-cube.1
+  - remainders-of-powers.1
+  - remainders-of-powers.2
+  - remainders-of-powers.3
+  - two-remainder-conditions.3
+  - power-inside-factorial.3
+  - four-ways-with-a-power.1
+  - sign-from-powers.1
+  - sign-from-powers.2
+  - sign-from-powers.3
+  - sum-of-roots.1
+  - sum-of-roots.2
+  - sum-of-roots.3
+  - parity-by-cases.1
+  - negative-powers-compared.1
+  - negative-powers-compared.2
+  - negative-powers-compared.3
+  - prime-factor-of-a-sum.2
+  - powers-of-a-negative-fraction.1
+  - evenly-spaced-marks.3
+  - cube-against-doubling.1
+  - three-regions.1
+  - two-possible-positions.1
+  - absolute-sum-and-difference.1
+  - absolute-sum-and-difference.2
+  - absolute-sum-and-difference.3
+disagreed: []
+flagged: []

@@ -1,0 +1,29 @@
+agreed:
+  - four-summaries.2
+  - median-from-frequencies.1
+  - two-scores-dropped.2
+  - unequal-sections.1
+  - unequal-sections.2
+  - unequal-sections.3
+  - new-hires-lower-the-mean.3
+  - least-possible-greatest.2
+  - interquartile-range.1
+  - rank-by-deviation.1
+  - two-boxplots.1
+  - count-between-percentiles.1
+  - lengthened-list.1
+  - lengthened-list.2
+  - lengthened-list.3
+  - combined-range.2
+  - reversed-scale.3
+  - count-in-a-band.2
+  - flat-or-percent-raise.1
+  - flat-or-percent-raise.2
+  - flat-or-percent-raise.3
+  - curved-scores.2
+  - normal-from-two-tails.2
+  - percentile-between-two.1
+  - percentile-between-two.2
+  - percentile-between-two.3
+disagreed: []
+flagged: []

@@ -1,0 +1,27 @@
+agreed:
+  - ages-then-and-later.2
+  - profit-with-breakage.2
+  - trains-with-a-head-start.3
+  - limits-on-average-speed.1
+  - limits-on-average-speed.2
+  - limits-on-average-speed.3
+  - drain-and-replace.2
+  - pumps-in-turn.2
+  - nested-operation.3
+  - four-interest-plans.2
+  - function-of-an-expression.2
+  - principal-from-the-gap.1
+  - same-finish-different-paths.1
+  - same-finish-different-paths.2
+  - same-finish-different-paths.3
+  - sum-of-a-cycling-sequence.3
+  - where-a-point-goes.2
+  - equation-of-a-v.1
+  - equally-far-on-the-axis.2
+  - parabola-from-intercepts.1
+  - tangent-circle-chord.3
+  - slope-with-a-moving-intercept.1
+  - slope-with-a-moving-intercept.2
+  - slope-with-a-moving-intercept.3
+disagreed: []
+flagged: []
