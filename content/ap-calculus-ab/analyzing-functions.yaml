@@ -48,26 +48,29 @@ lessons:
         prompt: |
           The graph of a differentiable function $f$ on $[0, 8]$ is shown. How many values of $c$ in $(0, 8)$ satisfy the conclusion of the Mean Value Theorem on $[0, 8]$?
         figures:
-          - alt: A smooth wave climbs from (0, 1) to (8, 5). On the way it makes @{n} arches, alternately above and below the straight path between its ends.
+          - alt: A smooth wave climbs from (0, 0) to (8, 8). On the way it makes @{n} arches, alternately above and below the straight path between its ends.
             plot: |
               x 0..8 "x" step=1
-              y 0..7 "f(x)" step=1
-              fn 1 + 0.5*x + 1.2*sin(@{n}*pi*x/8)
-              point 0,1
-              point 8,5
+              y 0..8 "f(x)" step=1
+              axes height=230
+              fn x + 2.4/@{n}*sin(@{n}*pi*x/8)
+              point 0,0
+              point 8,8
         number:
           answer: n
           slips:
             - value: '1'
               why: The theorem promises at least one such point, but a graph can have more.
+            - value: '0'
+              why: That looks for horizontal tangents. The slope to match is the secant's, which is not 0 here.
             - value: n - 1
               why: That counts where the curve crosses the secant line. We need where it is parallel to that line.
-        verify: 'f(t) = 1 + 0.5*t + 1.2*sin(n*pi*t/8); d(t) = slope(f, t) - (f(8) - f(0))/8; answer == countOf(z(j) = d(8*(j - 1)/97)*d(8*j/97) < 0, 1, 97)'
+        verify: 'f(t) = t + 2.4/n*sin(n*pi*t/8); d(t) = slope(f, t) - (f(8) - f(0))/8; answer == countOf(z(j) = d(8*(j - 1)/97)*d(8*j/97) < 0, 1, 97)'
         steps:
           - title: Find the slope that the theorem is about
             text: |
               Its conclusion is that $f'(c)$ equals the slope of the secant through the ends.
-              $$\frac{f(8) - f(0)}{8 - 0} = \frac{5 - 1}{8} = \frac12$$
+              $$\frac{f(8) - f(0)}{8 - 0} = \frac{8 - 0}{8} = 1$$
           - title: Slide that secant up and down
             text: |
               Keeping its slope, move the line until it just touches the curve. That happens once on each arch, where the curve is farthest from the secant.
@@ -75,13 +78,13 @@ lessons:
               - alt: The wave with its dashed secant, which cuts it into @{n} arches.
                 plot: |
                   x 0..8 "x" step=1
-                  y 0..7 "f(x)" step=1
-                  axes height=130
-                  fn 1 + 0.5*x + 1.2*sin(@{n}*pi*x/8)
-                  line 0,1 8,5 dashed orange
+                  y 0..8 "f(x)" step=2
+                  axes height=180
+                  fn x + 2.4/@{n}*sin(@{n}*pi*x/8)
+                  line 0,0 8,8 dashed orange
           - title: Count the points of contact
             text: |
-              There are @{ceil(n / 2)} arches above the secant and @{floor(n / 2)} below it, so @{n} tangents have slope $1/2$.
+              There are @{ceil(n / 2)} arches above the secant and @{floor(n / 2)} below it, so @{n} tangents have slope 1.
         takeaway: Mean value points are where the tangent is parallel to the secant, and there may be several.
       - id: one-theorem-not-the-other
         title: The conditions of two theorems

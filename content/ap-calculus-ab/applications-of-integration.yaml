@@ -297,7 +297,7 @@ lessons:
         title: The size of a gravel pile
         skill: 3
         variants:
-          - {S: 40, k: 6, c: 5}
+          - {S: 84, k: 3, c: 4}
           - {S: 100, k: 9, c: 20}
           - {S: 75, k: 3, c: 10}
         let:
@@ -484,7 +484,7 @@ lessons:
           right: {value: k * a^3 / 12}
           wrong:
             - value: k * a^3 / 3
-              why: That uses the tangent as the lower boundary all the way from 0, which includes a triangle below the $x$-axis.
+              why: That keeps one lower boundary, the axis or the tangent, all the way from 0 to @{a}. Either choice takes in an unshaded triangle.
             - value: k * a^3 / 24
               why: That covers only the part to the right of $x = @{a / 2}$. The region continues left to the origin.
             - value: k * a^3 / 4

@@ -115,7 +115,7 @@ lessons:
             - value: 9 * k / 4
               why: That skips the middle layer. The cosine contributes the factor $-\sin(@{k}x)$.
             - value: -3 * k / 4
-              why: That changes the cosine to a sine inside the square. The outer derivative must leave its inside unchanged.
+              why: That merges two layers into $-3\sin^2(@{k}x)$. The outer derivative must leave its inside unchanged.
         verify: near(answer, slope(f(t) = cos(k*t)^3, pi/(6*k)))
         steps:
           - title: Rewrite the power so that the layers show

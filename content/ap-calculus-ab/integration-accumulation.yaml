@@ -523,7 +523,7 @@ lessons:
           - {k: 6, r: 2}
           - {k: 3, r: 5}
         prompt: |
-          The function $f$ is continuous and $c$ is a positive constant. For all $x > 0$,
+          The function $f$ is continuous for $x > 0$, and $c$ is a positive constant. For all $x > 0$,
           $$\int_c^x f(t)\,dt = @{k}\sqrt{x} - @{k * r}$$
           What is $f(c)$?
         choice:

@@ -1,0 +1,25 @@
+agreed:
+  - count-parallel-tangents.1
+  - one-theorem-not-the-other.1
+  - critical-points-with-a-cusp.1
+  - implicit-curve-rising.1
+  - rising-composite.3
+  - what-a-table-forces.2
+  - two-derivatives-at-four-points.1
+  - place-an-inflection.1
+  - features-from-derivative-graph.2
+  - inflection-from-factored-derivative.1
+  - concavity-with-a-log.3
+  - classify-from-a-slope-rule.1
+  - classify-from-a-slope-rule.2
+  - classify-from-a-slope-rule.3
+  - cubic-from-features.2
+  - three-curves.1
+  - least-value-on-an-interval.1
+  - pick-the-original.1
+  - from-second-derivative-graph.1
+  - from-second-derivative-graph.2
+  - nearest-point.2
+  - steepest-tangent.3
+disagreed: []
+flagged: []

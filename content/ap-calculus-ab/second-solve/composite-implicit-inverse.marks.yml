@@ -1,0 +1,21 @@
+agreed:
+  - log-of-a-sum.1
+  - root-of-table-function.2
+  - cube-of-a-cosine.1
+  - function-of-itself.1
+  - product-of-two-chains.3
+  - undo-the-chain.2
+  - exponential-of-a-product.1
+  - inverse-from-table.1
+  - derivative-on-both-sides.3
+  - tangent-to-an-inverse.3
+  - vertical-tangent.1
+  - inverse-inside-a-chain.1
+  - derive-the-arccosine.1
+  - second-derivative-of-log.1
+  - arctangent-of-a-root.3
+  - second-derivative-of-composite.1
+  - arcsine-that-simplifies.2
+  - implicit-second-derivative.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - missing-reading.3
+  - rank-secants-and-tangents.1
+  - name-the-derivative.2
+  - formula-for-the-change.2
+  - disguised-cosine.3
+  - squares-in-a-quotient.2
+  - cube-root-and-reciprocal.2
+  - log-and-exponent-laws.3
+  - test-a-join.1
+  - test-a-join.2
+  - test-a-join.3
+  - one-sided-quotients.1
+  - parallel-tangents.1
+  - two-constants-one-join.2
+  - unknown-factor-slope.2
+  - tangent-meets-axis.1
+  - secant-times-tangent.3
+  - quotient-from-graphs.3
+  - perpendicular-tangents.2
+  - make-a-line-tangent.2
+disagreed: []
+flagged: []

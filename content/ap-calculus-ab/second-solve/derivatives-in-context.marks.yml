@@ -1,0 +1,25 @@
+agreed:
+  - headlines-as-signs.1
+  - derivative-of-a-rate.1
+  - acceleration-at-the-turn.2
+  - motion-from-position-graph.1
+  - motion-from-position-graph.2
+  - motion-from-position-graph.3
+  - grain-in-and-out.1
+  - grain-in-and-out.2
+  - grain-in-and-out.3
+  - when-speed-increases.2
+  - rolling-clay.1
+  - along-a-hyperbola.3
+  - hinged-triangle.3
+  - balloon-surface.2
+  - leaking-trough.1
+  - shadow-on-a-wall.1
+  - estimate-from-a-slope-rule.3
+  - log-over-sine.3
+  - know-when-to-stop.1
+  - constant-for-a-finite-limit.3
+  - estimate-and-its-side.1
+  - tangent-from-a-limit.2
+disagreed: []
+flagged: []

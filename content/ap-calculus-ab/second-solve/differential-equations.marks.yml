@@ -1,0 +1,24 @@
+agreed:
+  - four-rate-statements.1
+  - spreading-news.1
+  - which-function-solves.3
+  - melting-cube.1
+  - exponential-trial.1
+  - salt-in-a-tank.1
+  - straight-line-solution.2
+  - separation-in-order.2
+  - long-run-from-a-field.1
+  - where-the-constant-goes.3
+  - curve-that-fits-a-field.1
+  - factor-then-separate.1
+  - equation-of-a-field.1
+  - equation-of-a-field.2
+  - equation-of-a-field.3
+  - constant-from-percent-loss.3
+  - back-to-the-start.3
+  - value-of-a-particular-solution.2
+  - branch-and-domain.1
+  - cooling-time.1
+  - interval-of-a-solution.2
+disagreed: []
+flagged: []

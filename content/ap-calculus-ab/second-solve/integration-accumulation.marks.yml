@@ -1,0 +1,28 @@
+agreed:
+  - right-sum-with-a-start.3
+  - midpoint-from-a-graph.3
+  - integral-to-sum.3
+  - which-way-the-sums-err.1
+  - which-way-the-sums-err.2
+  - which-way-the-sums-err.3
+  - sum-of-powers.1
+  - trapezoids-with-units.2
+  - sum-with-a-hidden-factor.1
+  - piece-of-an-integral.2
+  - integral-by-geometry.3
+  - area-height-slope.1
+  - moving-lower-limit.1
+  - integrand-from-its-accumulation.1
+  - shape-of-remaining-area.1
+  - shape-of-remaining-area.2
+  - shape-of-remaining-area.3
+  - accumulation-minus-a-line.1
+  - look-alike-fractions.1
+  - absolute-value-integral.3
+  - split-a-trig-fraction.1
+  - substitute-a-logarithm.1
+  - divide-first.1
+  - derivative-with-a-linear-inside.2
+  - complete-the-square.2
+disagreed: []
+flagged: []

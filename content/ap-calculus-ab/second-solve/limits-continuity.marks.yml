@@ -1,0 +1,24 @@
+agreed:
+  - table-from-one-side.1
+  - limit-laws-backward.1
+  - stacked-fraction.1
+  - which-bound-squeezes.1
+  - cosine-conjugate.1
+  - product-of-two-jumps.2
+  - four-behaviors.1
+  - breaks-on-a-graph.1
+  - breaks-on-a-graph.2
+  - fill-a-hole-with-roots.3
+  - every-constant-that-joins.1
+  - repeated-factor.1
+  - two-indeterminate-pieces.1
+  - factored-at-infinity.1
+  - constants-from-asymptotes.2
+  - product-reaches-a-level.1
+  - product-reaches-a-level.2
+  - product-reaches-a-level.3
+  - root-minus-a-line.1
+  - what-continuity-forces.2
+  - exponential-against-linear.2
+disagreed: []
+flagged: []
