@@ -388,8 +388,8 @@ lessons:
             text: |
               Divide by the whole volume.
               $$\frac{@{commas(s^3 - c^3)}}{@{commas(s^3)}} \approx @{fix(ans, 1)}\%$$
-              A larger cube would be reached to the same depth, so more of it would go unsupplied.
-        takeaway: Diffusion reaches the same depth in any cell, so it serves a smaller share of a large one.
+              In the same time, a larger cube would be reached to the same depth, so more of it would go unsupplied.
+        takeaway: In a given time, diffusion reaches the same depth in any cell, so it serves a smaller share of a large one.
       - id: best-exchange-shape
         title: Four box-shaped cells
         skill: 2

@@ -328,10 +328,10 @@ lessons:
           options:
             - id: rp
               text: Z's activity rises, and the feedback is positive
-              why: '@{z == "falls" ? "There is just one inhibition between X and Z, so Z moves opposite to X." : "Z does rise, but feedback is named for its effect on X, and Z inhibits X."}'
+              why: '@{z == "falls" ? "There is just one inhibition on the way from X to Z, so Z moves opposite to X." : "Z does rise, but feedback is named for its effect on X, and Z inhibits X."}'
             - id: rn
               text: Z's activity rises, and the feedback is negative
-              why: '@{z == "falls" ? "There is just one inhibition between X and Z, so Z cannot rise along with X." : "Inhibitory links do not make a loop negative when there are two of them, since they cancel."}'
+              why: '@{z == "falls" ? "There is just one inhibition on the way from X to Z, so Z cannot rise along with X." : "Inhibitory links do not make a loop negative when there are two of them, since they cancel."}'
             - id: fp
               text: Z's activity falls, and the feedback is positive
               why: '@{z == "rises" ? "The two links from X to Z are of the same kind, so Z moves the same way as X." : "Z activates X, but Z has fallen, so X gets less activation than before."}'

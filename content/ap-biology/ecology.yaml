@@ -457,7 +457,7 @@ lessons:
               With unlimited resources, the fish would add $@{r} \times @{N} = @{r * N}$ a year.
           - title: Scale it by the unused share of the capacity
             text: |
-              Competition cuts that in proportion to how full the lake is.
+              Competition cuts that in proportion to how full the habitat is.
               $$@{r * N} \times \frac{@{K} - @{N}}{@{K}} = @{fix(r * N * (K - N) / K, 0)}$$
               The unit is fish per year.
         takeaway: Logistic growth is exponential growth multiplied by the fraction of the carrying capacity that is unused.

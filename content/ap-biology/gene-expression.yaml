@@ -387,7 +387,7 @@ lessons:
           full: L / 3 - 1
           k: ceil(pos / 3)
         prompt: |
-          The coding region of an mRNA is @{L} nucleotides long, from the A of its start codon (position 1) through the end of its stop codon. A substitution at position @{pos} turns that codon into a stop codon. How many amino acids shorter than normal is the polypeptide?
+          The coding region of an mRNA is @{L} nucleotides long, from the A of its start codon (position 1) through the end of its stop codon. A substitution turns the codon that includes position @{pos} into a stop codon. How many amino acids shorter than normal is the polypeptide?
         number:
           answer: full - (k - 1)
           unit: amino acids

@@ -518,7 +518,7 @@ lessons:
           b: jl / 5
           c: kl / 10
         prompt: |
-          Flies heterozygous for two of the genes J, K and L are testcrossed.
+          Female flies heterozygous for two of the genes J, K and L are testcrossed.
 
           | Genes | Parental offspring | Recombinant offspring |
           |---|---|---|
@@ -703,7 +703,7 @@ lessons:
               why: A gap from 75% is not enough by itself. The smaller sample gives only @{fix(x1, 2)}, which is under 3.84.
             - id: none
               text: Neither of the students
-              why: That comes from using percentages or the wrong critical value. The larger sample's counts give @{fix(k * x1, 2)}, which exceeds 3.84.
+              why: The test uses counts, and two classes give 1 degree of freedom. The larger sample's counts give @{fix(k * x1, 2)}, which exceeds 3.84.
         verify: 'z(n) = abs(f / 100 - 0.75) / sqrt(0.75 * 0.25 / n) > 1.96; answer == (z(n1) ? (z(n2) ? "both" : "small") : (z(n2) ? "big" : "none"))'
         steps:
           - title: Test the smaller sample

@@ -96,7 +96,7 @@ lessons:
               why: Neither column decides it alone. Taken together, a hatchling of R leaves just @{s[3] * k[3] / 100} young on average.
             - id: S
               text: Form S
-              why: That judges by one column. With survival and brood size combined, a hatchling of S leaves just @{s[4] * k[4] / 100} young.
+              why: With survival and brood size combined, a hatchling of S leaves just @{s[4] * k[4] / 100} young.
         verify: 'j = answer == "P" ? 1 : answer == "Q" ? 2 : answer == "R" ? 3 : 4; countOf(f(x) = s[x] * k[x] >= s[j] * k[j], 1, 4) == 1'
         steps:
           - title: Decide what fitness measures

@@ -1,0 +1,30 @@
+agreed:
+  - organelle-symptoms.1
+  - pulse-chase-order.1
+  - leaky-lysosome.1
+  - secretion-double-mutant.1
+  - secretion-double-mutant.2
+  - missing-address-tag.1
+  - ribosome-inhibitors.1
+  - four-membrane-plastid.1
+  - bilayer-ranking.2
+  - growing-sphere.1
+  - agar-cube.2
+  - best-exchange-shape.1
+  - best-exchange-shape.2
+  - best-exchange-shape.3
+  - hydropathy-plot.3
+  - bleached-spot.1
+  - trapped-dye.1
+  - contractile-vacuole.1
+  - identify-transport.1
+  - identify-transport.2
+  - identify-transport.3
+  - identify-transport.4
+  - turgor-at-equilibrium.1
+  - aquaporin-control.1
+  - root-cores.2
+  - gut-cotransport.1
+  - gut-cotransport.2
+disagreed: []
+flagged: []

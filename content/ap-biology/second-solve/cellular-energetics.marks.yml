@@ -1,0 +1,29 @@
+agreed:
+  - energy-profile.2
+  - initial-rate-scaled.2
+  - binding-pocket.1
+  - why-the-plateau.1
+  - why-the-plateau.2
+  - pretreated-enzyme.1
+  - ph-and-charge.1
+  - ph-and-charge.2
+  - inhibitor-curves.1
+  - inhibitor-curves.2
+  - electron-route.1
+  - atp-per-pump-cycle.2
+  - shared-intermediate.1
+  - daily-oxygen-budget.3
+  - calvin-intermediates.1
+  - calvin-intermediates.2
+  - herbicide-site.1
+  - cyclic-flow.1
+  - respiration-stages.1
+  - lactate-enzyme-blocked.1
+  - respirometer-correction.2
+  - chain-crossover.1
+  - artificial-gradient.1
+  - artificial-gradient.2
+  - yeast-gas-balance.1
+  - oxygen-trace.1
+disagreed: []
+flagged: []

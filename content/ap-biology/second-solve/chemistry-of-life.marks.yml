@@ -1,0 +1,29 @@
+agreed:
+  - four-unknown-samples.1
+  - sap-column.1
+  - camel-heat-storage.1
+  - isotope-labels.1
+  - isotope-labels.2
+  - isotope-labels.3
+  - isotope-labels.4
+  - strider-detergent.3
+  - starved-algae.1
+  - waters-to-digest.2
+  - melting-order.1
+  - triglyceride-mass.1
+  - two-glucose-polymers.1
+  - heavy-water-digestion.1
+  - glycogen-branching.1
+  - cold-bacteria.1
+  - rna-probe.2
+  - viral-genome-type.1
+  - viral-genome-type.2
+  - viral-genome-type.3
+  - unfold-and-refold.1
+  - strand-separation-curves.2
+  - counting-subunits.1
+  - counting-subunits.2
+  - counting-subunits.3
+  - second-site-rescue.1
+disagreed: []
+flagged: []

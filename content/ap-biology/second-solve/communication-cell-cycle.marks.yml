@@ -1,0 +1,40 @@
+agreed:
+  - four-signals.1
+  - odor-pathway.1
+  - cascade-gain.1
+  - filter-between-cells.1
+  - filter-between-cells.2
+  - filter-between-cells.3
+  - receptor-location.1
+  - receptor-location.2
+  - receptor-location.3
+  - quorum-medium.1
+  - shared-circulation.1
+  - classify-a-loop.1
+  - classify-a-loop.2
+  - classify-a-loop.3
+  - classify-a-loop.4
+  - self-activating-enzyme.1
+  - lingering-camp.1
+  - tumor-drug-choice.1
+  - tumor-drug-choice.2
+  - thyroid-axis.1
+  - thyroid-axis.2
+  - thyroid-axis.3
+  - thyroid-axis.4
+  - double-negative-pathway.1
+  - double-negative-pathway.2
+  - transient-kinase.1
+  - root-tip-counts.2
+  - anaphase-inventory.3
+  - dna-histogram.1
+  - dna-histogram.2
+  - dna-histogram.3
+  - stable-cyclin.1
+  - irradiated-lines.1
+  - rb-and-cdk-drug.1
+  - apoptosis-bypass.1
+  - apoptosis-bypass.2
+  - apoptosis-bypass.3
+disagreed: []
+flagged: []

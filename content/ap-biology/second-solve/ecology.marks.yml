@@ -1,0 +1,34 @@
+agreed:
+  - nitrogen-journey.1
+  - trophic-efficiency.3
+  - metabolism-in-the-cold.1
+  - flowering-cue.2
+  - best-clutch.1
+  - best-clutch.2
+  - best-clutch.3
+  - forest-carbon.2
+  - two-routes-to-a-hawk.3
+  - exponential-rate.3
+  - alone-and-together.1
+  - alone-and-together.2
+  - alone-and-together.3
+  - alone-and-together.4
+  - logistic-rate.2
+  - which-factor-regulates.1
+  - which-factor-regulates.2
+  - which-factor-regulates.3
+  - largest-steady-harvest.2
+  - marsh-transplants.1
+  - marsh-transplants.2
+  - shared-enemy.1
+  - fertilizer-to-fish-kill.1
+  - simpson-index.2
+  - richer-or-more-even.3
+  - lake-cascade.1
+  - lake-cascade.2
+  - limiting-nutrient.2
+  - enemy-release.1
+  - drought-and-diversity.1
+  - keystone-removal.1
+disagreed: []
+flagged: []

@@ -1,0 +1,35 @@
+agreed:
+  - replication-failures.1
+  - mature-mrna-length.3
+  - which-strand-is-read.1
+  - fork-without-ligase.2
+  - density-bands.2
+  - splice-site-diagnosis.1
+  - splice-site-diagnosis.2
+  - human-gene-in-bacteria.1
+  - classify-substitution.1
+  - classify-substitution.2
+  - classify-substitution.3
+  - nonsense-length.1
+  - level-of-control.1
+  - level-of-control.2
+  - level-of-control.3
+  - frame-restored.1
+  - silenced-gene.1
+  - reporter-deletions.1
+  - operon-rescue.1
+  - operon-rescue.2
+  - retrovirus-cycle.1
+  - pcr-threshold.1
+  - route-of-transfer.1
+  - route-of-transfer.2
+  - route-of-transfer.3
+  - transformation-plates.1
+  - transformation-plates.2
+  - new-flu-strain.1
+  - shared-resistance-gene.1
+  - family-gel.1
+  - family-gel.2
+  - family-gel.3
+disagreed: []
+flagged: []

@@ -1,0 +1,31 @@
+agreed:
+  - meiosis-sequence.1
+  - metaphase-two-contents.2
+  - mixed-gametes.3
+  - one-crossover.1
+  - one-meiosis-four-spores.1
+  - trisomy-origin.1
+  - trisomy-origin.2
+  - trisomy-origin.3
+  - trisomy-origin.4
+  - roan-and-horns.3
+  - exactly-one-recessive.3
+  - maternal-pedigree.1
+  - carrier-risk.1
+  - sexing-chicks.1
+  - linked-testcross.2
+  - three-gene-map.1
+  - three-gene-map.2
+  - three-gene-map.3
+  - cool-fur.1
+  - monohybrid-chi-square.2
+  - turtle-nests.1
+  - sample-size-and-chi.1
+  - sample-size-and-chi.2
+  - sample-size-and-chi.3
+  - two-gardens.1
+  - two-gardens.2
+  - two-gardens.3
+  - testcross-chi-square.2
+disagreed: []
+flagged: []

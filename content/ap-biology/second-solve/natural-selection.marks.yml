@@ -1,0 +1,36 @@
+agreed:
+  - four-mechanisms.1
+  - fittest-form.1
+  - fittest-form.2
+  - fittest-form.3
+  - survival-curve.1
+  - survival-curve.2
+  - survival-curve.3
+  - island-immigrants.1
+  - selection-on-two-lines.1
+  - replica-plates.1
+  - replicate-populations.1
+  - rebound-and-disease.1
+  - count-the-carriers.1
+  - rna-world-test.1
+  - meteorite-amino-acids.1
+  - bracket-a-fossil.1
+  - bracket-a-fossil.2
+  - bracket-a-fossil.3
+  - shared-broken-gene.1
+  - x-linked-frequency.1
+  - heterozygote-check.2
+  - one-round-of-selection.1
+  - order-of-traits.1
+  - name-the-barrier.1
+  - name-the-barrier.2
+  - name-the-barrier.3
+  - read-a-tree.1
+  - fertile-hybrid.2
+  - clock-from-table.2
+  - simplest-history.1
+  - simplest-history.2
+  - host-shift.1
+  - choosy-where-they-meet.1
+disagreed: []
+flagged: []
