@@ -230,7 +230,7 @@ lessons:
         let:
           T: 1.25 * C + N
           R: (C + N) / (kt * kb)
-          nm: '["2/0 AWG", "3/0 AWG", "4/0 AWG", "250 kcmil"]'
+          nm: '["cable P", "cable Q", "cable R", "cable S"]'
           j1: 1 + count(filter([175, 200, 230, 255], f(q) = q < T))
           j2: 1 + count(filter([195, 225, 260, 290], f(q) = q < R))
         prompt: |
@@ -238,22 +238,22 @@ lessons:
 
           Its ampacity at the termination rating, with no factors, must cover the noncontinuous load plus 125% of the continuous load. Its ampacity at the insulation rating, with both factors, must cover the actual load.
 
-          Each size is listed with its 75 °C and 90 °C ampacities. Which is the smallest that complies?
+          Each cable in stock is listed with its 75 °C and 90 °C ampacities. Which is the smallest that complies?
         choice:
           pick: key
           shuffle: false
           options:
             - id: s1
-              text: 2/0 AWG (175 A, 195 A)
+              text: Cable P (175 A, 195 A)
               why: Its 175 A at 75 °C is short of the @{T} A needed at the terminations, where the 90 °C value cannot be used.
             - id: s2
-              text: 3/0 AWG (200 A, 225 A)
+              text: Cable Q (200 A, 225 A)
               why: It passes at the terminations, but derates to @{fix(225 * kt * kb, 1)} A along the run, under the @{C + N} A load.
             - id: s3
-              text: 4/0 AWG (230 A, 260 A)
+              text: Cable R (230 A, 260 A)
               why: 'It derates to @{fix(260 * kt * kb, 1)} A against a load of @{C + N} A, @{R > 260 ? "so it would overheat along the run" : "but a smaller size passes too, since the 125% is not stacked on the factors"}.'
             - id: s4
-              text: 250 kcmil (255 A, 290 A)
+              text: Cable S (255 A, 290 A)
               why: A smaller size passes both tests. Derating from the 75 °C value, or stacking the 125% on the factors, oversizes the feeder.
         verify: 'ok(p, q) = p - N >= 1.25 * C and q * kt * kb >= C + N; answer == (ok(175, 195) ? "s1" : ok(200, 225) ? "s2" : ok(230, 260) ? "s3" : ok(255, 290) ? "s4" : "none")'
         steps:
@@ -268,7 +268,7 @@ lessons:
               The smallest size with that much is @{nm[j2]}.
           - title: Let the stricter test govern
             text: |
-              The conductor must pass both, so the @{j1 > j2 ? "terminations decide" : "run decides"}, and the size is @{nm[max(j1, j2)]}.
+              The conductor must pass both, so the @{j1 > j2 ? "terminations decide" : "run decides"}, and the choice is @{nm[max(j1, j2)]}.
         takeaway: Size a conductor separately for its terminations and for its conditions of use, and take the larger.
   - id: motor-circuits
     title: Motor Circuits
@@ -532,7 +532,7 @@ lessons:
     cards:
       - title: What the hazard is and how often
         text: |
-          The **class** names the material: Class I for flammable gas or vapor, Class II for combustible dust, and Class III for ignitible fibers. The **division** gives the likelihood: Division 1 if an ignitible concentration can exist in normal operation, and Division 2 if it takes a leak, spill or breakdown.
+          The **class** names the material: Class I for flammable gas or vapor, Class II for combustible dust, and Class III for ignitible fibers. The **division** gives the likelihood: Division 1 if routine work, frequent maintenance included, can make the air ignitible, and Division 2 if it takes a leak or breakdown. A single failure that supplies both fuel and spark also means Division 1.
 
           Equipment must match the class, division and material **group**. Its marked surface temperature must also stay under the lowest ignition temperature present, at the actual ambient. Division 1 equipment may serve in Division 2 of the same class and group.
       - title: Intrinsic safety limits energy
@@ -554,30 +554,30 @@ lessons:
         title: Classifying a process area
         skill: 4
         variants:
-          - {place: 'Toluene moves through closed, well-maintained piping in a ventilated pump room. It can reach an ignitible concentration in the air only if a seal fails.', what: a flammable vapor, when: only after a failure, key: c12}
-          - {place: 'Flour is tipped into an open hopper on every shift. Each batch raises a cloud dense enough to ignite.', what: a combustible dust, when: in normal operation, key: c21}
-          - {place: 'Parts are rinsed all day in an open tank of acetone. The air just above the tank is often within the flammable range.', what: a flammable vapor, when: in normal operation, key: c11}
-          - {place: 'Powdered sugar passes through a room in sealed conveyors. An ignitible cloud can form only if a conveyor ruptures.', what: a combustible dust, when: only after a failure, key: c22}
+          - {place: 'Toluene, a volatile solvent, flows all day through closed piping in a ventilated room. The pumps are drained and purged before their weekly service. A failed seal would spill solvent, but would harm no electrical equipment.', what: a flammable vapor, when: only after a failure that leaves the wiring sound, key: c12}
+          - {place: 'Flour crosses a room in sealed ducts that do not leak in production. On every shift a filter is opened and shaken out, which briefly raises a cloud dense enough to ignite.', what: a combustible dust, when: during frequent maintenance, key: c21}
+          - {place: 'Acetone, a volatile solvent, stays inside a sealed pump that is rarely opened. A thin liner keeps it from the live motor windings. If the liner split, acetone would short the windings as it escaped into the room.', what: a flammable vapor, when: after one failure that also makes an arc, key: c11}
+          - {place: 'Powdered sugar passes through a room in sealed conveyors. They are emptied and washed before any service. A ruptured casing would fill the room with a dense cloud, but would harm no electrical equipment.', what: a combustible dust, when: only after a failure that leaves the wiring sound, key: c22}
         prompt: |
           @{place}
 
-          Under the class and division system, how is this space classified?
+          Use Class I for gas or vapor and Class II for dust. Use Division 1 if routine work can make the air ignitible, or if one failure could supply both the fuel and an electrical spark. Otherwise use Division 2. How is this space classified?
         choice:
           pick: key
           shuffle: false
           options:
             - id: c11
               text: Class I, Division 1
-              why: That is for gas or vapor present in normal operation. Here the hazard is @{what}, present @{when}.
+              why: That is for gas or vapor released routinely, or together with a spark. Here the hazard is @{what}, present @{when}.
             - id: c12
               text: Class I, Division 2
-              why: That is for gas or vapor that is normally confined. Here the hazard is @{what}, present @{when}.
+              why: That is for gas or vapor released only by a failure that makes no spark. Here the hazard is @{what}, present @{when}.
             - id: c21
               text: Class II, Division 1
-              why: That is for dust clouds raised in normal operation. Here the hazard is @{what}, present @{when}.
+              why: That is for dust clouds raised routinely, or together with a spark. Here the hazard is @{what}, present @{when}.
             - id: c22
               text: Class II, Division 2
-              why: That is for dust that is normally kept out of the air. Here the hazard is @{what}, present @{when}.
+              why: That is for dust released only by a failure that makes no spark. Here the hazard is @{what}, present @{when}.
         steps:
           - title: Identify the form of the fuel
             text: |
@@ -902,7 +902,7 @@ lessons:
               $$42 + @{a} + 48 + @{b} = @{a + b + 90}\ \text{in}$$
         takeaway: Working depth is set by what stands behind the worker, and concrete counts as grounded.
       - id: which-boundaries
-        title: Protection for a thermographer
+        title: Protection at an open panel
         skill: 6
         kind: chain
         variants:

@@ -402,7 +402,7 @@ lessons:
         prompt: |
           A meter on @{N}:5 CTs and @{Vp}:120 V VTs gives one pulse for each @{Ke} secondary Wh. The chart shows the pulses in six successive 5-minute subintervals, starting on the hour. The tariff uses a **rolling** 15-minute demand, updated every 5 minutes. The peak demand in this record is most nearly:
         figures:
-          - alt: The six subintervals hold @{c} pulses, in that order.
+          - alt: The six subintervals hold @{c[1]}, @{c[2]}, @{c[3]}, @{c[4]}, @{c[5]} and @{c[6]} pulses, in that order.
             plot: |
               categories "5" "10" "15" "20" "25" "30" title="Subinterval ending (min)"
               y 0..400 "Pulses" step=100

@@ -327,7 +327,7 @@ lessons:
           M2: F * L / H / (tap * N / 5)
           c: 19.61 / (M2^2 - 1) + 0.491
         prompt: |
-          A @{H}–@{L} kV transformer supplies a feeder whose greatest three-phase fault is @{commas(F)} A. The feeder relay picks up at @{P} primary amperes, with a time dial (TD) of @{TD}. The high-side relay has @{N}:5 CTs and a @{tap} A pickup. At $M$ times pickup, each relay's time in seconds is
+          A @{H}–@{L} kV transformer supplies a feeder whose greatest three-phase fault is @{commas(F)} A. The feeder relay picks up at @{P} A of feeder current, with a time dial (TD) of @{TD}. The high-side relay has @{N}:5 CTs and a @{tap} A pickup. At $M$ times pickup, each relay's time in seconds is
           $$t = \text{TD}\left(\frac{19.61}{M^2 - 1} + 0.491\right)$$
           For a margin of 0.30 s between the relays at that fault, the high-side time dial is most nearly:
         choice:

@@ -1,0 +1,26 @@
+agreed:
+  - four-quadrants.1
+  - charger-and-battery.1
+  - three-wire-line-current.3
+  - dc-ground-detector.1
+  - open-service-neutral.1
+  - pf-from-phasors.3
+  - vars-from-phasors.1
+  - wye-load-delta-capacitors.2
+  - single-phasing-sequence.1
+  - neutral-mixed-loads.2
+  - phase-from-sequences.3
+  - unbalanced-delta.1
+  - motor-unbalance-current.3
+  - negative-sequence-ratio.3
+  - floating-wye-heater.2
+  - generator-new-base.3
+  - bank-ohms.1
+  - load-series-reactance.2
+  - three-winding-star.2
+  - plant-thevenin.3
+  - generator-terminal-voltage.1
+  - mismatched-ratio-current.1
+  - three-bus-thevenin.3
+disagreed: []
+flagged: []

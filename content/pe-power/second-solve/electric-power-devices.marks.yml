@@ -1,0 +1,22 @@
+agreed:
+  - magnetizing-reactance.1
+  - peak-efficiency.1
+  - autotransformer-capacity.2
+  - regulation-from-test.1
+  - parallel-transformer-limit.2
+  - circulating-current.1
+  - autotransformer-fault.1
+  - reactor-off-rating.2
+  - series-group-bank.3
+  - storage-nameplate.2
+  - ups-battery-current.2
+  - detuned-bank-rating.1
+  - station-battery-duty.2
+  - wind-scaling.1
+  - longest-string.3
+  - shortest-string.2
+  - hub-height-power.1
+  - array-ac-output.3
+  - wind-capacity-factor.1
+disagreed: []
+flagged: []

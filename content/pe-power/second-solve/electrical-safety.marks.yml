@@ -1,0 +1,38 @@
+agreed:
+  - hot-room-ampacity.3
+  - spare-conduit-room.2
+  - count-current-carrying.3
+  - unequal-parallel-runs.2
+  - harmonic-neutral-size.1
+  - feeder-two-tests.1
+  - feeder-two-tests.2
+  - feeder-two-tests.3
+  - motor-branch-values.1
+  - overload-inside-delta.1
+  - interlocked-motor-feeder.2
+  - overload-with-capacitor.3
+  - motor-feeder-breaker.1
+  - upsized-ground.1
+  - classify-the-area.1
+  - classify-the-area.2
+  - classify-the-area.3
+  - classify-the-area.4
+  - backfed-panelboard.2
+  - generator-load-shedding.1
+  - luminaire-marking.1
+  - intrinsic-safety-cable.2
+  - isolated-power-hazard.2
+  - fire-pump-device.2
+  - switchgear-room-width.2
+  - which-boundaries.1
+  - which-boundaries.2
+  - which-boundaries.3
+  - which-boundaries.4
+  - tolerable-touch.3
+  - maintenance-switch-boundary.3
+  - road-crossing-height.2
+  - reduced-arcing-current.1
+  - reduced-arcing-current.2
+  - reduced-arcing-current.3
+disagreed: []
+flagged: []

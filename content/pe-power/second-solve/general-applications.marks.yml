@@ -1,0 +1,22 @@
+agreed:
+  - grounding-methods.1
+  - mast-shielding.1
+  - arrester-lead-margin.3
+  - charging-current-resistor.1
+  - arrester-mcov.2
+  - generator-grounding-resistor.2
+  - rod-triangle.1
+  - monthly-load-factor.3
+  - diversity-from-profiles.3
+  - sign-illuminance.2
+  - between-two-poles.3
+  - spare-transformer-capacity.1
+  - luminaire-count.1
+  - radial-outage-duration.1
+  - premium-motor-payback.2
+  - spare-generator-set.1
+  - ratchet-saving.3
+  - dual-path-downtime.2
+  - transformer-price-premium.3
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - swap-live-ammeter.1
+  - looped-window-ct.1
+  - delta-ct-power.3
+  - tapped-c-class.2
+  - longest-ct-leads.2
+  - pickup-with-excitation.2
+  - timed-disk.2
+  - reversed-wattmeter.3
+  - rolling-demand.1
+  - adjusted-billing-demand.1
+  - cross-phase-wattmeter.1
+  - lost-meter-element.1
+  - four-pin-test.1
+  - winding-acceptance.1
+  - winding-acceptance.2
+  - winding-acceptance.3
+  - winding-acceptance.4
+  - fall-of-potential.3
+  - insulation-trend.3
+  - clamp-on-rods.3
+  - three-conductor-cable.3
+disagreed: []
+flagged: []

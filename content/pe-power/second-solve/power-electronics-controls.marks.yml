@@ -1,0 +1,26 @@
+agreed:
+  - rectifier-transformer-kva.1
+  - dc-link-lost-phase.3
+  - boost-output-capacitor.1
+  - buck-critical-inductance.1
+  - buck-output-ripple.1
+  - regenerating-firing-angle.1
+  - minimum-dc-link.2
+  - fan-drive-input.2
+  - vars-at-low-voltage.1
+  - conveyor-drive-voltage.3
+  - constant-power-range.1
+  - braking-resistor.1
+  - voltage-limited-vars.3
+  - rungs-to-expressions.1
+  - bridge-rung.1
+  - reversing-starter.1
+  - reversing-starter.2
+  - reversing-starter.3
+  - starter-fault-finding.1
+  - starter-fault-finding.2
+  - starter-fault-finding.3
+  - plc-fail-safe-inputs.1
+  - cascaded-timers.3
+disagreed: []
+flagged: []

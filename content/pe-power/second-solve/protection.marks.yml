@@ -1,0 +1,32 @@
+agreed:
+  - fuse-saving-sequence.1
+  - very-inverse-time.3
+  - pickup-window.3
+  - transformer-fuse-points.1
+  - transformer-fuse-points.2
+  - transformer-fuse-points.3
+  - feeder-breaker-duty.2
+  - high-xr-duty.3
+  - instantaneous-setting.1
+  - upstream-time-dial.2
+  - differential-decision.1
+  - differential-decision.2
+  - differential-decision.3
+  - differential-decision.4
+  - unprotected-winding.3
+  - fuse-selectivity-limit.2
+  - curve-crossing.1
+  - cable-short-circuit-size.3
+  - high-impedance-bus-setting.1
+  - delta-wye-margin.1
+  - transformer-mismatch.1
+  - generator-relay-functions.1
+  - zone-one-reach.2
+  - parallel-line-direction.1
+  - breaker-failure-timer.3
+  - underfrequency-shed.3
+  - ground-fault-location.2
+  - zone-two-infeed.2
+  - mho-load-limit.2
+disagreed: []
+flagged: []

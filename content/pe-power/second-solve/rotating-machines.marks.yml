@@ -1,0 +1,25 @@
+agreed:
+  - motor-for-load.1
+  - hoist-motor-rating.3
+  - rms-horsepower.2
+  - rotor-copper-loss.1
+  - wound-rotor-resistor.3
+  - equivalent-circuit-torque.3
+  - breakdown-speed-from-tests.2
+  - control-change-on-grid.1
+  - control-change-on-grid.2
+  - control-change-on-grid.3
+  - droop-share.3
+  - restore-frequency.3
+  - frequency-after-trip.1
+  - motor-pull-out.2
+  - vars-after-field-boost.2
+  - salient-pole-excitation.2
+  - shunt-motor-torque.1
+  - wye-delta-torque.3
+  - series-motor-speed.3
+  - autotransformer-tap.1
+  - starting-reactor.1
+  - soft-start-time.3
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - parallel-set-drop.2
+  - bundled-line-reactance.3
+  - regulator-tap.3
+  - two-load-feeder.3
+  - mid-feeder-capacitor.2
+  - open-line-reactor.3
+  - zero-sequence-paths.1
+  - demand-distortion.2
+  - delta-wye-current-phasor.2
+  - resonant-step.2
+  - primary-lines-unbalanced.2
+  - motor-start-sag.1
+  - open-delta-lighter.2
+  - fault-at-panel.3
+  - receiving-end-vars.1
+  - double-line-to-ground.3
+  - loop-flow.1
+  - ground-fault-on-line.1
+  - critical-clearing-time.2
+disagreed: []
+flagged: []
