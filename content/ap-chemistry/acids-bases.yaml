@@ -25,7 +25,7 @@ lessons:
           For 0.10 M acid with $K_a = 1.0 \times 10^{-5}$, $x$ is 0.0010 M. The pH is 3.00, and the acid is 1.0% ionized.
       - title: A weak base makes hydroxide
         text: |
-          A weak base takes a proton from water. The algebra is the same with $K_b$, but $x$ is now [OH⁻], so its logarithm gives the pOH.
+          A weak base takes a proton from water. The algebra is the same with $K_b$, but $x$ is now [OH⁻], so its negative logarithm is the pOH.
 
           The anion of a weak acid is a weak base. For any conjugate pair,
           $$K_a K_b = K_w$$

@@ -72,7 +72,7 @@ lessons:
         number:
           answer: need - o
           slips:
-            - value: need / 2
+            - value: 'mod(need, 2) == 0 ? need / 2 : need'
               why: That takes all the oxygen from O₂, but the fuel brings some of its own.
             - value: (need - o) / 2
               why: That balances one molecule of fuel, but it is not a whole number. Every coefficient must be doubled.

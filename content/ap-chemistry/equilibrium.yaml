@@ -737,4 +737,4 @@ lessons:
               The constant has not changed.
               $$(P_{\text{NO}_2})^2 = K_p \, P_{\text{N}_2\text{O}_4}$$
               N₂O₄ ends above its original pressure, so NO₂ must end above 0.40 atm.
-        takeaway: After a compression, the shift lowers a gas's pressure from its new high, but not back to where it began.
+        takeaway: Q gives the direction of a shift, and the unchanged K sets a limit on how far it goes.

@@ -426,7 +426,7 @@ lessons:
             - value: -q / n * w / (m + w)
               why: That uses the mass of the water alone. The dissolved salt changes temperature too.
             - value: q
-              why: That is the solution's heat in kJ for this sample. It still needs its sign reversed and dividing by the moles.
+              why: That is the solution's heat in kJ for this sample. Its sign must still be reversed, and it must be divided by the moles.
         verify: near(T0 - answer * 1000 * m / M / ((m + w) * 4.18), T1)
         steps:
           - title: Find the mass and temperature change of the solution

@@ -1,0 +1,28 @@
+agreed:
+  - diluted-strong-base.1
+  - neutral-at-other-temperature.3
+  - ka-from-ph.3
+  - strong-acid-meets-strong-base.2
+  - ph-of-a-salt.1
+  - dilute-a-weak-acid.1
+  - equal-ph-acids.2
+  - rank-organic-acids.1
+  - compare-oxyacids.1
+  - fluorinated-amine.1
+  - which-mixture-buffers.1
+  - buffer-after-acid.2
+  - capacity-of-two-buffers.1
+  - base-for-target-ph.3
+  - species-along-curve.1
+  - salt-that-dissolves-in-acid.1
+  - kb-from-curve.1
+  - hydroxide-in-buffer.1
+  - diprotic-major-species.1
+  - diprotic-major-species.2
+  - diprotic-major-species.3
+  - choose-an-indicator.1
+  - choose-an-indicator.2
+  - choose-an-indicator.3
+  - pka-from-one-reading.2
+disagreed: []
+flagged: []

@@ -1,0 +1,27 @@
+agreed:
+  - oxygen-atoms-in-salt.1
+  - nitrogen-in-fertilizers.1
+  - metal-from-oxide.2
+  - vanadium-oxide.1
+  - vanadium-oxide.2
+  - vanadium-oxide.3
+  - which-impurity.1
+  - gypsum-purity.2
+  - average-from-intensities.3
+  - transition-ion-configuration.1
+  - ion-from-pes.1
+  - ion-from-pes.2
+  - ion-from-pes.3
+  - enriched-boron.1
+  - heavy-isotope-moles.1
+  - isoelectronic-spectra.1
+  - formulas-from-valence.1
+  - rank-ion-radii.1
+  - electronegativity-reason.1
+  - oxide-from-ionization.1
+  - oxide-from-ionization.2
+  - oxide-from-ionization.3
+  - sulfur-dip.1
+  - first-and-second-ionization.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - what-is-overcome.1
+  - oxygen-coefficient.3
+  - evidence-of-reaction.1
+  - equation-from-particles.1
+  - weak-acid-on-solid.1
+  - conductivity-vanishes.1
+  - diprotic-titration.2
+  - aluminum-chloride-yield.1
+  - titration-error.1
+  - titration-error.2
+  - ion-left-after-precipitation.1
+  - pressure-after-reaction.1
+  - peroxide-by-titration.1
+  - rank-sulfur-states.1
+  - roles-in-proton-transfer.2
+  - electrons-in-half-reaction.3
+  - strongest-base-from-reactions.1
+  - nitrogen-dioxide-in-water.1
+  - combine-half-reactions.1
+  - final-oxidation-state.1
+  - final-oxidation-state.2
+  - final-oxidation-state.3
+disagreed: []
+flagged: []

@@ -1,0 +1,29 @@
+agreed:
+  - bonding-models.1
+  - most-polar-bond.1
+  - energy-of-one-bond.1
+  - bonding-from-properties.1
+  - bonding-from-properties.2
+  - bonding-from-properties.3
+  - squeezed-or-stretched.1
+  - squeezed-or-stretched.2
+  - assign-three-curves.1
+  - hammer-test.1
+  - lone-pairs-in-ion.1
+  - rank-lattice-energy.1
+  - titanium-alloy.1
+  - nitrosyl-fluoride.1
+  - unknown-central-atom.1
+  - unknown-central-atom.2
+  - unknown-central-atom.3
+  - unknown-central-atom.4
+  - fluoride-shapes.1
+  - sigma-bond-count.3
+  - nitrogen-oxygen-lengths.1
+  - best-resonance-contributor.2
+  - angle-in-larger-molecule.1
+  - angle-in-larger-molecule.2
+  - angle-in-larger-molecule.3
+  - polar-tetrafluoride.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - match-expressions.1
+  - labeled-solid.1
+  - constant-from-moles.3
+  - rates-at-crossing.1
+  - counting-molecules-over-time.3
+  - kp-from-total-pressure.3
+  - reverse-and-halve.1
+  - pressure-over-solid.2
+  - hydrogen-iodide-from-product.1
+  - combine-two-equilibria.1
+  - small-k-decomposition.2
+  - trace-left-with-large-k.3
+  - rank-molar-solubility.1
+  - raise-the-hydrogen-yield.1
+  - dilute-the-complex.1
+  - will-it-precipitate.1
+  - common-ion-solubility.3
+  - pressure-after-compression.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - rate-of-partner.3
+  - predict-rate-factor.2
+  - equation-from-curves.1
+  - rate-from-total-pressure.2
+  - law-from-initial-rates.1
+  - law-from-initial-rates.2
+  - law-from-initial-rates.3
+  - constant-with-units.2
+  - energetic-but-unreactive.1
+  - constant-from-decay-curve.1
+  - two-energy-distributions.1
+  - order-from-time-table.1
+  - marble-and-acid.1
+  - flooded-dye-reaction.1
+  - roles-in-mechanism.1
+  - catalyzed-reverse-barrier.1
+  - two-step-profile.2
+  - profile-of-catalyzed-path.1
+  - slow-step-from-data.1
+  - ozone-pre-equilibrium.1
+disagreed: []
+flagged: []

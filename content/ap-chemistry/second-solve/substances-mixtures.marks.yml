@@ -1,0 +1,36 @@
+agreed:
+  - argon-densities.1
+  - locate-hydrogen-bond.1
+  - rank-vapor-pressure.1
+  - two-dioxides.1
+  - boron-nitride-layers.1
+  - isomer-vapor-curves.1
+  - evidence-for-a-force.1
+  - evidence-for-a-force.2
+  - speed-distributions.1
+  - molar-mass-of-vapor.2
+  - equal-mass-mixture.3
+  - joined-bulbs.3
+  - hydrogen-over-water.3
+  - real-gas-pressure.1
+  - real-gas-pressure.2
+  - real-gas-pressure.3
+  - compress-over-liquid.1
+  - stock-for-ion.2
+  - water-around-ion.1
+  - solution-particle-view.1
+  - chloride-after-mixing.2
+  - standard-too-strong.1
+  - two-layer-extraction.1
+  - first-distillate.1
+  - silica-plate.1
+  - transition-from-frequency.1
+  - transition-from-frequency.2
+  - transition-from-frequency.3
+  - choose-wavelength.1
+  - bond-breaking-wavelength.1
+  - calibration-and-dilution.3
+  - cuvette-error.1
+  - manganese-in-steel.3
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - sign-from-observation.1
+  - specific-heat-of-metal.1
+  - dissolving-energy-diagram.1
+  - two-blocks-final-temperature.1
+  - calorimeter-error.1
+  - scaled-neutralization.2
+  - rank-heating-stages.1
+  - condense-and-cool.1
+  - read-heating-curve.1
+  - heat-with-limiting-reactant.1
+  - enthalpy-of-solution.1
+  - ice-in-warm-water.1
+  - why-hydrazine-releases-heat.1
+  - addition-from-bond-enthalpies.3
+  - water-as-vapor.3
+  - unknown-bond-enthalpy.3
+  - formation-from-combustion.3
+  - hess-three-equations.1
+disagreed: []
+flagged: []

@@ -1,0 +1,26 @@
+agreed:
+  - rank-entropy-changes.1
+  - entropy-of-formation.3
+  - unreactive-mixture.1
+  - what-drives-a-cold-reaction.1
+  - temperature-range-favored.2
+  - free-energy-line.1
+  - match-free-energy-to-k.1
+  - free-energy-from-formation.3
+  - ksp-from-free-energy.2
+  - why-limestone-stays-solid.1
+  - couple-to-carbon.1
+  - signs-from-two-constants.1
+  - signs-from-two-constants.2
+  - mass-plated.3
+  - flows-in-galvanic-cell.1
+  - molten-salt-electrolysis.1
+  - third-cell-potential.3
+  - charge-from-cells-in-series.3
+  - free-energy-from-potentials.3
+  - concentration-cell.1
+  - nonstandard-voltage.1
+  - nonstandard-voltage.2
+  - nonstandard-voltage.3
+disagreed: []
+flagged: []
