@@ -3,6 +3,8 @@ import { isNode, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
 import type { Fault } from './faults';
 
+const MOST_SYNTAX_ERRORS = 10;
+
 export interface YamlFile<T> {
   /** Absent when the file cannot be used. */
   data?: T;
@@ -32,9 +34,11 @@ export function readYaml<T>(file: string, schema: z.ZodType<T>): YamlFile<T> {
     return path.length > 0 ? lineOf(path.slice(0, -1)) : 1;
   };
 
-  const faults: Fault[] = [...document.errors, ...document.warnings].map(
-    error => ({ file, line: lineAt(error.pos[0]), cause: error.message }),
-  );
+  // One slip in the syntax can make every line after it an error.
+  const faults: Fault[] = [
+    ...document.errors.slice(0, MOST_SYNTAX_ERRORS),
+    ...document.warnings,
+  ].map(error => ({ file, line: lineAt(error.pos[0]), cause: error.message }));
   visit(document, {
     Alias(_, node) {
       if (!node.resolve(document)) {

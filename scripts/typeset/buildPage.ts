@@ -3,6 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
+import subsetFont from 'subset-font';
 import { MATH_SCALE } from '../../src/components/typeset/page/formula';
 import { colors, fonts, radius, STUDY_TEXT_SIZE } from '../../src/config/theme';
 import { toAscii } from '../ascii';
@@ -38,6 +39,33 @@ const onlyWoff2: Plugin = {
         '',
       ),
       loader: 'css',
+    }));
+  },
+};
+
+/** Latin, Greek, and punctuation through shapes. Any other letter gets a system font. */
+const LETTERS = [
+  [0x20, 0x17f],
+  [0x2b0, 0x3ff],
+  [0x1d00, 0x1dbf],
+  [0x2000, 0x27ff],
+]
+  .flatMap(([first, last]) =>
+    Array.from({ length: last - first + 1 }, (_, at) =>
+      String.fromCharCode(first + at),
+    ),
+  )
+  .join('');
+
+/** Every byte of the page is parsed each time that a WebView starts. */
+const smallTextFonts: Plugin = {
+  name: 'small-text-fonts',
+  setup(bundler): void {
+    bundler.onLoad({ filter: /\.ttf$/ }, async ({ path }) => ({
+      contents: await subsetFont(await readFile(path), LETTERS, {
+        noLayoutClosure: true,
+      }),
+      loader: 'dataurl',
     }));
   },
 };
@@ -78,8 +106,8 @@ function bundleStyles(): Promise<string> {
   ].join('\n');
   return bundle({
     stdin: { contents, loader: 'css', resolveDir: ROOT },
-    loader: { '.woff2': 'dataurl', '.ttf': 'dataurl' },
-    plugins: [onlyWoff2],
+    loader: { '.woff2': 'dataurl' },
+    plugins: [onlyWoff2, smallTextFonts],
   });
 }
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Page } from '../components/player/page';
+import { t } from '../i18n';
 import { questionsLike } from '../rules/practice';
 import { newSeed } from '../rules/shuffle';
 import type { Answer } from '../types/answers';
@@ -17,7 +17,6 @@ interface Practice {
 
 /** Unscored questions like a page's own. Nothing here reaches the store. */
 export function usePractice({ id, question }: Page): Practice {
-  const { t } = useTranslation();
   const { random } = useServices();
   const [{ round, page }, setState] = useStateFor<{
     round: number;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Page } from '../components/player/page';
+import { t } from '../i18n';
 import { problemIdOf } from '../rules/ids';
 import { needsReteaching } from '../rules/misses';
 import { answerQuestion } from '../store/thunks/sessions';
@@ -28,7 +28,6 @@ export function useSessionPages(
   questions: Question[],
   onFinish: () => void,
 ): SessionPages {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const total = session.results.length + session.queue.length;
   const resumedAt = total - questions.length;

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../config/app';
+import { t } from '../i18n';
 import { useServices } from './useServices';
 
 type Message =
@@ -9,7 +9,6 @@ type Message =
 
 /** Opens the share sheet with a message that carries the versions. */
 export function useShare(): (message: Message, questionId?: string) => void {
-  const { t } = useTranslation();
   const { share, catalogue } = useServices();
   return (message, id) => {
     share(

@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { findBestLanguageTag } from 'react-native-localize';
 import en from './locales/en.json';
 
@@ -11,11 +10,14 @@ declare module 'i18next' {
 
 const resources = { en: { translation: en } };
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+i18n.init({
   resources,
   lng: findBestLanguageTag(Object.keys(resources))?.languageTag,
   fallbackLng: 'en',
   interpolation: { escapeValue: false },
 });
+
+/** The language is chosen once, at launch. */
+export const t = i18n.getFixedT(null, 'translation');

@@ -3,16 +3,16 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
+import { DueReport } from '../components/exam/DueReport';
 import { HomeScreen } from '../components/home/HomeScreen';
 import { ProfileScreen } from '../components/profile/ProfileScreen';
 import { ProgressScreen } from '../components/progress/ProgressScreen';
 import { colors, fonts } from '../config/theme';
 import { useWorld } from '../hooks/useActiveCourse';
-import { useDueReport } from '../hooks/useDueReport';
+import { t } from '../i18n';
 import type { TabRoutes } from './routes';
 
 const BAR_HEIGHT = 58;
@@ -28,37 +28,38 @@ function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
 }
 
 export function Tabs(): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   const { bottom } = useSafeAreaInsets();
-  useDueReport('push');
   return (
-    <Tab.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: accent,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
-      }}
-    >
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={tabOptions(t('tabs.Home'), 'orbit')}
-      />
-      <Tab.Screen
-        name="Progress"
-        component={ProgressScreen}
-        options={tabOptions(t('tabs.Progress'), 'chart-box')}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={tabOptions(t('tabs.Profile'), 'account-circle')}
-      />
-    </Tab.Navigator>
+    <>
+      <DueReport how="push" />
+      <Tab.Navigator
+        screenOptions={{
+          headerShown: false,
+          tabBarActiveTintColor: accent,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: styles.label,
+          tabBarStyle: { height: BAR_HEIGHT + bottom },
+        }}
+      >
+        <Tab.Screen
+          name="Home"
+          component={HomeScreen}
+          options={tabOptions(t('tabs.Home'), 'orbit')}
+        />
+        <Tab.Screen
+          name="Progress"
+          component={ProgressScreen}
+          options={tabOptions(t('tabs.Progress'), 'chart-box')}
+        />
+        <Tab.Screen
+          name="Profile"
+          component={ProfileScreen}
+          options={tabOptions(t('tabs.Profile'), 'account-circle')}
+        />
+      </Tab.Navigator>
+    </>
   );
 }
 

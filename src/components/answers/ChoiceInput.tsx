@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
+import { t } from '../../i18n';
 import { dealOrder } from '../../rules/shuffle';
 import type { ChoiceKey } from '../../types/content';
 import { Icon } from '../common/Icon';
@@ -17,7 +17,6 @@ export function ChoiceInput({
   answer,
   onAnswer,
 }: AnswerInputProps<ChoiceKey>): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   return (
     <View

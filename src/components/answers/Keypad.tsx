@@ -1,15 +1,14 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radius } from '../../config/theme';
+import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 import { Touchable } from '../common/Touchable';
 
 interface KeypadProps {
-  typed: string;
-  onType(typed: string): void;
+  onEdit(edit: (typed: string) => string): void;
 }
 
 const SIGNS = {
@@ -27,9 +26,9 @@ const ROWS = [
 
 const LAST_KEY = /(×10\^|.)$/u;
 
-export function Keypad({ typed, onType }: KeypadProps): ReactElement {
-  const { t } = useTranslation();
-
+export const Keypad = memo(function NumberKeys({
+  onEdit,
+}: KeypadProps): ReactElement {
   function renderKey(key: (typeof ROWS)[number][number]): ReactElement {
     const style = [layout.center, styles.key];
     if (typeof key === 'number') {
@@ -37,20 +36,20 @@ export function Keypad({ typed, onType }: KeypadProps): ReactElement {
         <Touchable
           key={key}
           label={`${key}`}
-          onPress={() => onType(typed + key)}
+          onPress={() => onEdit(typed => typed + key)}
           style={[style, styles.digit]}
         >
           <AppText variant="title">{key}</AppText>
         </Touchable>
       );
     }
-    const next =
+    const edit = (typed: string): string =>
       key === 'delete' ? typed.replace(LAST_KEY, '') : typed + SIGNS[key].types;
     return (
       <Touchable
         key={key}
         label={t(`number.keys.${key}`)}
-        onPress={() => onType(next)}
+        onPress={() => onEdit(edit)}
         style={style}
       >
         {key === 'delete' ? (
@@ -73,7 +72,7 @@ export function Keypad({ typed, onType }: KeypadProps): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pad: { gap: 5 },

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
   StyleSheet,
@@ -8,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, COLUMN_WIDTH, space } from '../../config/theme';
+import { t } from '../../i18n';
 import { dealOrder } from '../../rules/shuffle';
 import type { MatchKey } from '../../types/content';
 import { AppText } from '../common/AppText';
@@ -45,7 +45,6 @@ export function MatchInput({
   answer,
   onAnswer,
 }: AnswerInputProps<MatchKey>): ReactElement {
-  const { t } = useTranslation();
   const { width, height, fontScale } = useWindowDimensions();
   const { pairs } = question;
   const partners =

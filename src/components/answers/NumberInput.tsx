@@ -1,8 +1,8 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { fonts, PINNED_TEXT_SCALE, space } from '../../config/theme';
+import { t } from '../../i18n';
 import {
   MAX_EXPONENT,
   MAX_TYPED_LENGTH,
@@ -20,7 +20,7 @@ interface NumberInputProps extends AnswerInputProps<NumberKey> {
   onEnter?(): void;
 }
 
-function wanted(precision: Precision | undefined, t: TFunction): string {
+function wanted(precision: Precision | undefined): string {
   if (!precision) {
     return t('number.exact');
   }
@@ -38,11 +38,13 @@ export function NumberInput({
   onAnswer,
   onEnter,
 }: NumberInputProps): ReactElement {
-  const { t } = useTranslation();
   const typed = answer?.type === 'number' ? answer.typed : '';
   const reading = readNumber(typed, question.unit);
   const onType = (text: string): void =>
     onAnswer({ type: 'number', typed: text });
+  const onEdit = useLatestCallback((edit: (text: string) => string) =>
+    onType(edit(typed)),
+  );
 
   return (
     <View style={styles.input}>
@@ -63,6 +65,7 @@ export function NumberInput({
         />
       )}
       <Field
+        key={question.id}
         label={t('number.field')}
         value={typed}
         onChangeText={onType}
@@ -80,12 +83,12 @@ export function NumberInput({
               <AppText variant="strong">{question.unit}</AppText>
             )}
             <AppText variant="caption" style={styles.precision}>
-              {wanted(question.precision, t)}
+              {wanted(question.precision)}
             </AppText>
           </View>
         }
       />
-      <Keypad typed={typed} onType={onType} />
+      <Keypad onEdit={onEdit} />
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { colors, space } from '../../config/theme';
+import { t } from '../../i18n';
 import { dealOrder } from '../../rules/shuffle';
 import type { OrderKey } from '../../types/content';
 import { AppText } from '../common/AppText';
@@ -27,7 +27,6 @@ export function OrderInput({
   onAnswer,
   page,
 }: OrderInputProps): ReactElement {
-  const { t } = useTranslation();
   const steps = useMemo(
     () =>
       (answer?.type === 'order'

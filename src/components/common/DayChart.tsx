@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, space } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { plusDays } from '../../rules/days';
 import { selectToday } from '../../store/selectors';
 import { AppText } from './AppText';
@@ -29,7 +29,6 @@ export function DayChart({
   values,
   numbered,
 }: DayChartProps): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   const today = useAppSelector(selectToday);
   const most = Math.max(1, ...values);

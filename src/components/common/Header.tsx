@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { AppText } from './AppText';
 import { Bar } from './Bar';
@@ -13,7 +13,6 @@ interface HeaderProps {
 }
 
 export function Header({ title, back = true }: HeaderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Bar>

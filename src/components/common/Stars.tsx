@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../config/theme';
+import { t } from '../../i18n';
 import { Icon } from './Icon';
 
 interface StarsProps {
@@ -10,7 +10,6 @@ interface StarsProps {
 }
 
 export function Stars({ count, size }: StarsProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View
       accessible

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { colors } from '../../config/theme';
 import type { Loaded } from '../../hooks/useLoaded';
+import { t } from '../../i18n';
 import { Button } from './Button';
 import { layout } from './layout';
 import { Message } from './Message';
 
 interface WaitingProps {
-  on: Loaded<unknown>;
+  on?: Loaded<unknown>;
 }
 
 /** What shows in place of content that is still loading, or failed to. */
 export function Waiting({ on }: WaitingProps): ReactElement {
-  const { t } = useTranslation();
-  return on.failed ? (
+  return on?.failed ? (
     <Message
       icon="alert-circle-outline"
       title={t('common.loadFailed')}

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CourseMatch } from '../../catalogue/search';
 import { colors, worlds } from '../../config/theme';
 import { useActiveCourse } from '../../hooks/useActiveCourse';
 import { useOpenCourse } from '../../hooks/useOpenCourse';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { isEntitled } from '../../rules/access';
 import { courseProgress } from '../../rules/lessons';
@@ -28,7 +28,6 @@ export const CourseRow = memo(function ListedCourse({
   course,
   areaTitle,
 }: CourseMatch): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const open = useOpenCourse();
   const active = useActiveCourse() === course;

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { searchCourses } from '../../catalogue/search';
 import { colors, space } from '../../config/theme';
 import { useActiveCourse } from '../../hooks/useActiveCourse';
 import { useServices } from '../../hooks/useServices';
 import { useSettled } from '../../hooks/useSettled';
+import { t } from '../../i18n';
 import { FIELDS } from '../../types/content';
+import { Deferred } from '../common/Deferred';
 import { Field } from '../common/Field';
 import { Header } from '../common/Header';
 import { Icon } from '../common/Icon';
@@ -19,7 +20,6 @@ import { CourseRow } from './CourseRow';
 const LONGEST_QUERY = 80;
 
 export function CoursesScreen(): ReactElement {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const firstRun = useActiveCourse() === undefined;
   // A double tap on the welcome's Continue must not choose a course.
@@ -45,26 +45,28 @@ export function CoursesScreen(): ReactElement {
           leading={<Icon name="magnify" color={colors.muted} />}
         />
       </View>
-      <SectionList
-        sections={sections}
-        keyExtractor={match => match.course.id}
-        renderItem={({ item }) => <CourseRow {...item} />}
-        renderSectionHeader={({ section }) => (
-          <Section title={t(`fields.${section.key}`)} />
-        )}
-        stickySectionHeadersEnabled={false}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        style={untouchable && styles.untouchable}
-        contentContainerStyle={[layout.page, layout.list]}
-        ListEmptyComponent={
-          <Message
-            icon="telescope"
-            title={t('courses.noMatch')}
-            hint={t('courses.noMatchHint')}
-          />
-        }
-      />
+      <Deferred>
+        <SectionList
+          sections={sections}
+          keyExtractor={match => match.course.id}
+          renderItem={({ item }) => <CourseRow {...item} />}
+          renderSectionHeader={({ section }) => (
+            <Section title={t(`fields.${section.key}`)} />
+          )}
+          stickySectionHeadersEnabled={false}
+          windowSize={3}
+          keyboardShouldPersistTaps="handled"
+          style={untouchable && styles.untouchable}
+          contentContainerStyle={[layout.page, layout.list]}
+          ListEmptyComponent={
+            <Message
+              icon="telescope"
+              title={t('courses.noMatch')}
+              hint={t('courses.noMatchHint')}
+            />
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { remainingMs } from '../../rules/exams';
 import { keepExamTime } from '../../store/thunks/exams';
 import type { ExamSession } from '../../types/records';
@@ -24,7 +24,6 @@ function clockFace(seconds: number): string {
 }
 
 export function Countdown({ exam }: CountdownProps): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const [now, setNow] = useState(clock.now);

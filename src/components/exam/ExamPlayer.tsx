@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../../config/theme';
 import { useAppDispatch } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { gradeAnswer } from '../../rules/answers';
 import {
@@ -29,7 +29,6 @@ interface ExamPlayerProps {
 }
 
 export function ExamPlayer({ exam, questions }: ExamPlayerProps): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const cells = questions.map(it => ({
@@ -79,6 +78,7 @@ export function ExamPlayer({ exam, questions }: ExamPlayerProps): ReactElement {
           onPress={() => setSheet('navigator')}
         />
       </Bar>
+
       <Stage
         scene={{
           id: question.id,
@@ -111,7 +111,8 @@ export function ExamPlayer({ exam, questions }: ExamPlayerProps): ReactElement {
           </View>
         }
       />
-      {sheet && exam.state === 'in_progress' && (
+
+      {sheet && (
         <Sheet
           title={t(`exam.${sheet}`)}
           onClose={close}

@@ -1,36 +1,48 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { useQuestions } from '../../hooks/useContent';
-import { useDueReport } from '../../hooks/useDueReport';
 import { useLatest } from '../../hooks/useLatest';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { selectRunningExam } from '../../store/selectors';
+import type { ExamSession } from '../../types/records';
 import { Confirm } from '../common/Confirm';
+import { Deferred } from '../common/Deferred';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { Waiting } from '../common/Waiting';
+import { DueReport } from './DueReport';
 import { ExamPlayer } from './ExamPlayer';
 
+interface PaperProps {
+  exam: ExamSession;
+}
+
+const Paper = memo(function LoadedPaper({ exam }: PaperProps): ReactElement {
+  const questions = useQuestions(exam.questionIds);
+  return questions.value?.length ? (
+    <ExamPlayer exam={exam} questions={questions.value} />
+  ) : (
+    <>
+      {(questions.failed || questions.value) && (
+        <Header title={t('exam.title')} />
+      )}
+      <Waiting on={questions} />
+    </>
+  );
+});
+
 export function ExamScreen(): ReactElement {
-  const { t } = useTranslation();
-  const running = useAppSelector(state => selectRunningExam(state)?.formId);
-  const formId = useLatest(running) ?? '';
-  const exam = useAppSelector(state => state.records.examSession[formId]);
-  const questions = useQuestions(exam?.questionIds ?? []);
+  const running = useAppSelector(selectRunningExam);
+  const exam = useLatest(running);
   const guard = useLeaveGuard(running !== undefined);
-  useDueReport('replace');
   return (
     <Screen>
-      {questions.value?.length ? (
-        <ExamPlayer exam={exam} questions={questions.value} />
-      ) : (
-        <>
-          <Header title={t('exam.title')} />
-          <Waiting on={questions} />
-        </>
-      )}
-      {guard.asking && running !== undefined && (
+      <Deferred meanwhile={<Waiting />}>
+        {exam && <Paper exam={exam} />}
+      </Deferred>
+      {!running && <DueReport how="replace" />}
+      {guard.asking && running && (
         <Confirm
           tone="primary"
           title={t('exam.leaveTitle')}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { isEntitled } from '../../rules/access';
 import { totalScore } from '../../rules/exams';
-import { selectRunningExam, selectUnlocked } from '../../store/selectors';
+import { selectUnlocked } from '../../store/selectors';
 import { startExam } from '../../store/thunks/exams';
 import type { MockExamForm } from '../../types/content';
 import { Button } from '../common/Button';
@@ -18,16 +18,20 @@ import { Row } from '../common/Row';
 interface FormCardProps {
   form: MockExamForm;
   title: string;
+  /** The form of the exam that is running. */
+  running?: string;
 }
 
-export function FormCard({ form, title }: FormCardProps): ReactElement {
-  const { t } = useTranslation();
+export function FormCard({
+  form,
+  title,
+  running,
+}: FormCardProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { id: formId, courseId, questionIds } = form;
   const course = useServices().catalogue.course(courseId);
   const unlocked = useAppSelector(selectUnlocked);
-  const running = useAppSelector(state => selectRunningExam(state)?.formId);
   const last = useAppSelector(({ records: { examSession } }) =>
     examSession[formId]?.state === 'submitted'
       ? examSession[formId]

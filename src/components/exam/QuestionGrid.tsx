@@ -1,8 +1,8 @@
 import { type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
+import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { spoken } from '../common/format';
 import { Icon } from '../common/Icon';
@@ -15,20 +15,26 @@ interface QuestionGridProps {
   onPick(at: number): void;
 }
 
-/** A phone shows about this many. The rest of a long exam follow a moment later. */
-const FIRST_CELLS = 30;
+/** Five cells make a row, on a phone. */
+const HEIGHT_PER_CELL = 10;
 
 export function QuestionGrid({
   cells,
   current,
   onPick,
 }: QuestionGridProps): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
-  const shown = useDeferredValue(cells.length, FIRST_CELLS);
+  // The sheet opens at about its full height, and its cells follow.
+  const shown = useDeferredValue(cells, []);
   return (
-    <View style={[layout.wrap, layout.center]}>
-      {cells.slice(0, shown).map(({ answered, flagged }, at) => (
+    <View
+      style={[
+        layout.wrap,
+        layout.center,
+        shown.length === 0 && { height: cells.length * HEIGHT_PER_CELL },
+      ]}
+    >
+      {shown.map(({ answered, flagged }, at) => (
         <Touchable
           key={at}
           label={spoken(

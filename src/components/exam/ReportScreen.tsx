@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useQuestions } from '../../hooks/useContent';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
+import { Deferred } from '../common/Deferred';
 import { spoken } from '../common/format';
 import { Header } from '../common/Header';
 import { layout } from '../common/layout';
@@ -17,7 +18,6 @@ export function ReportScreen({
   route,
   navigation,
 }: ScreenProps<'Report'>): ReactElement {
-  const { t } = useTranslation();
   const exam = useAppSelector(
     state => state.records.examSession[route.params.formId],
   );
@@ -25,37 +25,39 @@ export function ReportScreen({
   return (
     <Screen>
       <Header title={t('exam.report')} />
-      <FlatList
-        data={questions.value}
-        renderItem={({ item, index }) => {
-          const answer = exam.answers[item.id]?.answer ?? null;
-          const verdict = verdictOf(item, answer, true);
-          const { icon, color } = VERDICT_LOOKS[verdict];
-          return (
-            <Row
-              icon={icon}
-              color={color}
-              title={`${index + 1}. ${item.title}`}
-              detail={spoken(
-                t(`solution.verdict.${verdict}`),
-                exam.flagged.includes(item.id) && t('exam.flagged'),
-              )}
-              onPress={() =>
-                navigation.navigate('Solution', {
-                  questionId: item.id,
-                  answer,
-                  fromExam: true,
-                })
-              }
-            />
-          );
-        }}
-        initialNumToRender={2}
-        windowSize={5}
-        contentContainerStyle={[layout.page, layout.list]}
-        ListHeaderComponent={<ScoreSummary exam={exam} />}
-        ListEmptyComponent={<Waiting on={questions} />}
-      />
+      <Deferred>
+        <FlatList
+          data={questions.value}
+          renderItem={({ item, index }) => {
+            const answer = exam.answers[item.id]?.answer ?? null;
+            const verdict = verdictOf(item, answer, true);
+            const { icon, color } = VERDICT_LOOKS[verdict];
+            return (
+              <Row
+                icon={icon}
+                color={color}
+                title={`${index + 1}. ${item.title}`}
+                detail={spoken(
+                  t(`solution.verdict.${verdict}`),
+                  exam.flagged.includes(item.id) && t('exam.flagged'),
+                )}
+                onPress={() =>
+                  navigation.navigate('Solution', {
+                    questionId: item.id,
+                    answer,
+                    fromExam: true,
+                  })
+                }
+              />
+            );
+          }}
+          initialNumToRender={2}
+          windowSize={5}
+          contentContainerStyle={[layout.page, layout.list]}
+          ListHeaderComponent={<ScoreSummary exam={exam} />}
+          ListEmptyComponent={<Waiting on={questions} />}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-import { type ReactElement, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { totalScore } from '../../rules/exams';
 import type { ExamSession } from '../../types/records';
 import { AppText } from '../common/AppText';
@@ -16,11 +16,7 @@ interface ScoreSummaryProps {
   exam: ExamSession;
 }
 
-/** The areas that fit on the first screen are drawn first. */
-const FIRST_AREAS = 5;
-
 export function ScoreSummary({ exam }: ScoreSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   const course = useServices().catalogue.course(exam.formId);
   const { share, ...score } = totalScore(exam);
@@ -29,7 +25,6 @@ export function ScoreSummary({ exam }: ScoreSummaryProps): ReactElement {
       .filter(it => it.areaId === id)
       .map(it => ({ ...it, title })),
   );
-  const shown = useDeferredValue(areas.length, FIRST_AREAS);
   return (
     <View style={layout.stack}>
       <View style={[layout.sheet, styles.total, { borderColor: accent }]}>
@@ -42,7 +37,7 @@ export function ScoreSummary({ exam }: ScoreSummaryProps): ReactElement {
         <AppText variant="strong">{t('exam.score', score)}</AppText>
       </View>
       <Section title={t('exam.byArea')}>
-        {areas.slice(0, shown).map(({ areaId, ...area }) => (
+        {areas.map(({ areaId, ...area }) => (
           <AreaBar key={areaId} {...area}>
             <View style={styles.bar}>
               <View

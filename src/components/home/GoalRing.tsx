@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../config/theme';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { selectGoal, selectTodayLog } from '../../store/selectors';
 import { AppText } from '../common/AppText';
 import { percentOf } from '../common/format';
@@ -12,7 +12,6 @@ import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
 
 export function GoalRing(): ReactElement {
-  const { t } = useTranslation();
   const goal = useAppSelector(selectGoal);
   const { xp } = useAppSelector(selectTodayLog);
   const fill = percentOf(Math.min(1, xp / goal));

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, radius, space } from '../../config/theme';
 import { usePulse } from '../../hooks/usePulse';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectTodayLog } from '../../store/selectors';
 import { AppText, Pinned } from '../common/AppText';
@@ -21,7 +21,6 @@ interface HomeHeaderProps {
 
 /** The flame is lit, and flickers, once today has counted. */
 function StreakFlame(): ReactElement {
-  const { t } = useTranslation();
   const count = useAppSelector(state => state.records.streak.current);
   const lit = useAppSelector(state => selectTodayLog(state).counted);
   const pulse = usePulse(useIsFocused() && lit, 650);
@@ -47,7 +46,6 @@ function StreakFlame(): ReactElement {
 }
 
 export function HomeHeader({ title }: HomeHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const count = useAppSelector(state => state.records.wallet.gems);
   return (

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
 import { useActiveCourse } from '../../hooks/useActiveCourse';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectRunningExam } from '../../store/selectors';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Deferred } from '../common/Deferred';
 import { Dock } from '../common/Dock';
 import { Icon, type IconName } from '../common/Icon';
 import { layout } from '../common/layout';
@@ -35,13 +36,21 @@ function Shortcut({ icon, title, ...control }: ShortcutProps): ReactElement {
   );
 }
 
+function ResumeExam(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const runs = useAppSelector(state => selectRunningExam(state) !== undefined);
+  return runs ? (
+    <Button
+      icon="timer-outline"
+      title={t('exam.resume')}
+      onPress={() => navigation.navigate('Exam')}
+    />
+  ) : null;
+}
+
 export function HomeScreen(): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const course = useActiveCourse();
-  const examRuns = useAppSelector(
-    state => selectRunningExam(state) !== undefined,
-  );
   if (!course) {
     return null;
   }
@@ -51,13 +60,7 @@ export function HomeScreen(): ReactElement | null {
       <Dock
         controls={
           <>
-            {examRuns && (
-              <Button
-                icon="timer-outline"
-                title={t('exam.resume')}
-                onPress={() => navigation.navigate('Exam')}
-              />
-            )}
+            <ResumeExam />
             <View style={layout.wrap}>
               <ReviewButton />
               <Shortcut
@@ -80,7 +83,9 @@ export function HomeScreen(): ReactElement | null {
           </>
         }
       >
-        <Path key={course.id} course={course} />
+        <Deferred key={course.id}>
+          <Path course={course} />
+        </Deferred>
       </Dock>
     </Screen>
   );

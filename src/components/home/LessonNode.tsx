@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, space } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
 import { usePulse } from '../../hooks/usePulse';
+import { t } from '../../i18n';
 import type { LessonState } from '../../rules/access';
 import { AppText } from '../common/AppText';
 import { spoken } from '../common/format';
@@ -51,7 +51,6 @@ export function LessonNode({
   current,
   onPress,
 }: LessonNodeProps): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   const done = state === 'done';
   const [backgroundColor, borderColor, color] = {

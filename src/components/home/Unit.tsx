@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
 import { useStartSession } from '../../hooks/useStartSession';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { courseIdOf } from '../../rules/ids';
 import type { PathUnit } from '../../rules/path';
 import { startLesson } from '../../store/thunks/sessions';
 import { AppText } from '../common/AppText';
-import { Entrance } from '../common/Entrance';
 import { layout } from '../common/layout';
 import { LessonNode } from './LessonNode';
 
@@ -22,7 +21,6 @@ const SWING = 54;
 const DOTS = [0.3, 0.5, 0.7];
 
 export function Unit({ unit, index }: UnitProps): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   const navigation = useAppNavigation();
   const start = useStartSession();
@@ -35,7 +33,7 @@ export function Unit({ unit, index }: UnitProps): ReactElement {
     Math.max(1, fontScale) ** 2;
 
   return (
-    <Entrance>
+    <>
       <View style={[layout.glass, layout.row, styles.header]}>
         <View style={layout.fill}>
           <AppText variant="overline" color={accent}>
@@ -79,7 +77,7 @@ export function Unit({ unit, index }: UnitProps): ReactElement {
           </View>
         </View>
       ))}
-    </Entrance>
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import { DAILY_GOALS } from '../../rules/rewards';
 import { Chip } from '../common/Chip';
 import { layout } from '../common/layout';
@@ -11,7 +11,6 @@ interface GoalPickerProps {
 }
 
 export function GoalPicker({ goal, onPick }: GoalPickerProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('home.goal')} style={layout.wrap}>
       {DAILY_GOALS.map(count => (

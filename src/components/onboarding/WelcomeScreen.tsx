@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import mark from '../../../assets/brand/mark.png';
 import { colors, space } from '../../config/theme';
 import { useAppDispatch } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { DAILY_GOALS } from '../../rules/rewards';
 import { createProfile } from '../../store/thunks/profile';
 import { AppText } from '../common/AppText';
@@ -23,7 +23,6 @@ const PROMISES = [
 ] as const;
 
 export function WelcomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [goal, setGoal] = useState<number>(DAILY_GOALS[1]);
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
+import { t } from '../../i18n';
 import { Pinned } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -13,7 +13,6 @@ interface BackToQuestionProps {
 
 /** Sticks to the top of a long solution, to keep the question in reach. */
 export function BackToQuestion({ onPress }: BackToQuestionProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={[layout.column, styles.top]}>
       <Pinned value={true}>

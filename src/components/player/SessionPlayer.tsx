@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useSessionPages } from '../../hooks/useSessionPages';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import type { Card, Question } from '../../types/content';
 import type { Session } from '../../types/records';
@@ -23,7 +23,6 @@ export function SessionPlayer({
   cards,
   questions,
 }: SessionPlayerProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const finish = (): void => navigation.replace('Results', { session });
   const { progress, ...study } = useSessionPages(

@@ -1,30 +1,29 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLatest } from '../../hooks/useLatest';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../navigation/routes';
+import { t } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
 import { closeSession } from '../../store/thunks/sessions';
+import type { Session } from '../../types/records';
 import { Confirm } from '../common/Confirm';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { Waiting } from '../common/Waiting';
 import { SessionPlayer } from './SessionPlayer';
 
-/** The open lesson or review. */
-export function SessionScreen({
-  navigation,
-}: ScreenProps<'Session'>): ReactElement {
-  const { t } = useTranslation();
+interface OpenSessionProps {
+  session: Session;
+}
+
+function OpenSession({ session }: OpenSessionProps): ReactElement {
+  const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const { catalogue } = useServices();
-  const session = useLatest(useAppSelector(state => state.records.session));
-  const [{ lessonId, queue }] = useState(
-    session ?? { lessonId: null, queue: [] },
-  );
-  const unfinished = session !== null && session.queue.length > 0;
+  const [{ lessonId, queue }] = useState(session);
+  const unfinished = session.queue.length > 0;
   const guard = useLeaveGuard(unfinished);
 
   const content = useLoaded(
@@ -53,7 +52,7 @@ export function SessionScreen({
   return (
     <Screen>
       {content.failed && <Header title={t('app.name')} />}
-      {session && content.value ? (
+      {content.value ? (
         <SessionPlayer session={session} {...content.value} />
       ) : (
         <Waiting on={content} />
@@ -73,4 +72,10 @@ export function SessionScreen({
       )}
     </Screen>
   );
+}
+
+/** The open lesson or review. */
+export function SessionScreen(): ReactElement | null {
+  const session = useLatest(useAppSelector(state => state.records.session));
+  return session && <OpenSession key={session.id} session={session} />;
 }

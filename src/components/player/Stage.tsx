@@ -18,6 +18,8 @@ import { BackToQuestion, MoreBelow } from './ScrollCues';
 
 interface StageProps {
   scene: Scene;
+  /** Solutions will follow, so their WebView is started ahead. */
+  solves?: boolean;
   /** At the end of the page. */
   aids?: ReactNode;
   /** Pinned, under any keypad. */
@@ -25,20 +27,26 @@ interface StageProps {
 }
 
 /** The one page on which lessons, reviews, exams and solutions are all shown. */
-export function Stage({ scene, aids, controls }: StageProps): ReactElement {
+export function Stage({
+  scene,
+  solves,
+  aids,
+  controls,
+}: StageProps): ReactElement {
   const { accent } = useWorld();
   const { id, input } = scene;
   const question = input?.question;
   const scroll = useStageScroll(id);
+  // What stands below the text comes a frame after it, so as not to delay it.
   const [shownId, setShownId] = useState<string>();
-  const untilShown = shownId !== id && layout.hidden;
+  const shown = shownId === id;
 
   return (
     <Dock
       controls={
         <>
-          {input && question?.type === 'number' && (
-            <NumberInput key={id} {...input} question={question} />
+          {(shown || !solves) && input && question?.type === 'number' && (
+            <NumberInput {...input} question={question} />
           )}
           {controls}
         </>
@@ -60,11 +68,11 @@ export function Stage({ scene, aids, controls }: StageProps): ReactElement {
             id={id}
             blocks={scene.blocks}
             figures={scene.figures}
-            onShown={() => setShownId(id)}
+            onShown={() => requestAnimationFrame(() => setShownId(id))}
           />
         </View>
-        {input && question?.type !== 'number' && (
-          <View key={id} style={untilShown}>
+        {shown && input && question?.type !== 'number' && (
+          <View key={id}>
             {question?.type === 'choice' && (
               <ChoiceInput {...input} question={question} />
             )}
@@ -76,12 +84,14 @@ export function Stage({ scene, aids, controls }: StageProps): ReactElement {
             )}
           </View>
         )}
-        <SolutionView
-          id={id}
-          solution={scene.solution}
-          onOpen={scroll.reveal}
-        />
-        <View style={untilShown}>{aids}</View>
+        {(scene.solution || (solves && shownId)) && (
+          <SolutionView
+            id={id}
+            solution={scene.solution}
+            onOpen={scroll.reveal}
+          />
+        )}
+        {shown && aids}
       </Animated.ScrollView>
       {scene.solution && scroll.pastQuestion && (
         <BackToQuestion onPress={scroll.toQuestion} />

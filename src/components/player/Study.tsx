@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePractice } from '../../hooks/usePractice';
 import { useServices } from '../../hooks/useServices';
 import { useStateFor } from '../../hooks/useStateFor';
+import { t } from '../../i18n';
 import { gradeAnswer } from '../../rules/answers';
 import { solutionSteps } from '../../rules/solutionSteps';
 import type { Answer } from '../../types/answers';
@@ -27,7 +27,6 @@ interface StudyProps {
 
 /** Takes a page from its card through hint, Check and solution to practice. */
 export function Study(props: StudyProps): ReactElement {
-  const { t } = useTranslation();
   const { haptic } = useServices();
   const practice = usePractice(props.page);
   const page = practice.page ?? props.page;
@@ -52,6 +51,7 @@ export function Study(props: StudyProps): ReactElement {
     const { title, text, figures } = card;
     return (
       <Stage
+        solves
         scene={{
           id,
           caption,
@@ -82,6 +82,7 @@ export function Study(props: StudyProps): ReactElement {
     const more = openedSteps < steps.length;
     return (
       <Stage
+        solves
         scene={{ ...asked, solution: { ...given, question, openedSteps } }}
         aids={
           <SolutionActions question={question} onPractice={practice.next} />
@@ -125,6 +126,7 @@ export function Study(props: StudyProps): ReactElement {
   }
   return (
     <Stage
+      solves
       scene={{
         ...asked,
         blocks: hinted ? [prompt, hint] : [prompt],

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { APP_VERSION } from '../../config/app';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Header } from '../common/Header';
@@ -25,7 +25,6 @@ const loadLicenses = async (): Promise<License[]> =>
   (await import('../../../assets/licenses.json')).default.licenses;
 
 export function AboutScreen(): ReactElement {
-  const { t } = useTranslation();
   const content = useServices().catalogue.version;
   const licenses = useLoaded(loadLicenses);
   const [open, setOpen] = useState<License>();

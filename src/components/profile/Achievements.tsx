@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ACHIEVEMENTS } from '../../config/achievements';
 import { colors, space } from '../../config/theme';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { spoken } from '../common/format';
 import { Icon } from '../common/Icon';
@@ -13,7 +13,6 @@ import { Section } from '../common/Section';
 const BADGE_WIDTH = 92;
 
 export function Achievements(): ReactElement {
-  const { t } = useTranslation();
   const unlocks = useAppSelector(state => state.records.achievementUnlock);
   const flexBasis = BADGE_WIDTH * useWindowDimensions().fontScale;
   const part = ACHIEVEMENTS.filter(it => unlocks[it.id]).length;

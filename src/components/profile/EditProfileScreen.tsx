@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AVATARS } from '../../config/avatars';
 import { colors } from '../../config/theme';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { LONGEST_NAME, nameFault } from '../../rules/profile';
 import { saveIdentity } from '../../store/thunks/profile';
@@ -23,7 +23,6 @@ import { Avatar } from './Avatar';
 export function EditProfileScreen({
   navigation,
 }: ScreenProps<'EditProfile'>): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(state => state.records.profile);
   const [name, setName] = useState(profile?.name ?? '');

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useShare } from '../../hooks/useShare';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { selectUnlocked } from '../../store/selectors';
 import { AppText } from '../common/AppText';
+import { Deferred } from '../common/Deferred';
 import { grouped } from '../common/format';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
@@ -21,7 +22,6 @@ import { Settings } from './Settings';
 import { Shop } from './Shop';
 
 function Standing(): ReactElement {
-  const { t } = useTranslation();
   const { xpTotal, gems } = useAppSelector(state => state.records.wallet);
   const longest = useAppSelector(state => state.records.streak.longest);
   return (
@@ -44,7 +44,6 @@ function Standing(): ReactElement {
 }
 
 export function ProfileScreen(): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const share = useShare();
   const profile = useAppSelector(state => state.records.profile);
@@ -70,31 +69,33 @@ export function ProfileScreen(): ReactElement | null {
         </Touchable>
         <Standing />
         <Shop />
-        <Achievements />
-        <Settings />
-        <Section title={t('profile.more')}>
-          <Row
-            icon={unlocked ? 'lock-open-check' : 'lock-open-variant'}
-            color={colors.reward}
-            title={t('unlock.title')}
-            onPress={() => navigation.navigate('Unlock', {})}
-          />
-          <Row
-            icon="share-variant"
-            title={t('profile.recommend')}
-            onPress={() => share('profile.recommendText')}
-          />
-          <Row
-            icon="message-text"
-            title={t('profile.feedback')}
-            onPress={() => share('profile.feedbackText')}
-          />
-          <Row
-            icon="information"
-            title={t('about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        </Section>
+        <Deferred>
+          <Achievements />
+          <Settings />
+          <Section title={t('profile.more')}>
+            <Row
+              icon={unlocked ? 'lock-open-check' : 'lock-open-variant'}
+              color={colors.reward}
+              title={t('unlock.title')}
+              onPress={() => navigation.navigate('Unlock', {})}
+            />
+            <Row
+              icon="share-variant"
+              title={t('profile.recommend')}
+              onPress={() => share('profile.recommendText')}
+            />
+            <Row
+              icon="message-text"
+              title={t('profile.feedback')}
+              onPress={() => share('profile.feedbackText')}
+            />
+            <Row
+              icon="information"
+              title={t('about.title')}
+              onPress={() => navigation.navigate('About')}
+            />
+          </Section>
+        </Deferred>
       </ScrollView>
     </Screen>
   );

@@ -1,12 +1,12 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Switch } from 'react-native';
 import { colors } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { nextReminder } from '../../rules/profile';
 import { setReminder } from '../../store/thunks/reminder';
 import { Remark } from '../common/Remark';
@@ -15,7 +15,6 @@ import { Row } from '../common/Row';
 const FIRST_TIME = '19:00';
 
 export function ReminderSetting(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { accent } = useWorld();
   const { clock } = useServices();

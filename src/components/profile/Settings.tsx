@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { colors } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { selectGoal } from '../../store/selectors';
 import { resetProgress, setDailyGoal } from '../../store/thunks/profile';
 import { AppText } from '../common/AppText';
@@ -13,7 +13,6 @@ import { GoalPicker } from '../onboarding/GoalPicker';
 import { ReminderSetting } from './ReminderSetting';
 
 export function Settings(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const goal = useAppSelector(selectGoal);
   const [reset, setReset] = useState<'asking' | 'failed'>();

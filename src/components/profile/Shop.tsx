@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import {
   FREEZE_PRICE,
   type FreezeRefusal,
@@ -16,7 +16,6 @@ import { Section } from '../common/Section';
 import { SettledButton } from '../common/SettledButton';
 
 export function Shop(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const held = useAppSelector(state => state.records.wallet.streakFreezes);
   const [outcome, setOutcome] = useState<FreezeRefusal | 'bought'>();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { percentOf } from '../common/format';
 import { layout } from '../common/layout';
@@ -19,7 +19,6 @@ export function AreaBar({
   total,
   children,
 }: AreaBarProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={[layout.glass, layout.list]}>
       <View style={layout.row}>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useActiveCourse } from '../../hooks/useActiveCourse';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { plusDays } from '../../rules/days';
 import { selectToday } from '../../store/selectors';
 import type { AreaOutline } from '../../types/content';
 import { DayChart } from '../common/DayChart';
+import { Deferred } from '../common/Deferred';
 import { grouped } from '../common/format';
 import { Header } from '../common/Header';
 import { layout } from '../common/layout';
@@ -19,7 +20,6 @@ const CHART_DAYS = 30;
 const FIRST_DAY = 1 - CHART_DAYS;
 
 function XpChart(): ReactElement {
-  const { t } = useTranslation();
   const today = useAppSelector(selectToday);
   const logs = useAppSelector(state => state.records.dayLog);
   const values = Array.from(
@@ -45,27 +45,28 @@ function Mastery({ id, title }: AreaOutline): ReactElement {
 }
 
 export function ProgressScreen(): ReactElement {
-  const { t } = useTranslation();
   const course = useActiveCourse();
   return (
     <Screen inTabs>
       <Header title={t('tabs.Progress')} back={false} />
-      <FlatList
-        data={course?.areas}
-        renderItem={({ item }) => <Mastery {...item} />}
-        initialNumToRender={4}
-        tabIndex={0}
-        contentContainerStyle={[layout.page, layout.list]}
-        ListHeaderComponent={
-          <View style={layout.stack}>
-            <XpChart />
-            <Section
-              title={t('progress.mastery', { course: course?.title })}
-              hint={t('progress.masteryHint')}
-            />
-          </View>
-        }
-      />
+      <Deferred>
+        <FlatList
+          data={course?.areas}
+          renderItem={({ item }) => <Mastery {...item} />}
+          initialNumToRender={4}
+          tabIndex={0}
+          contentContainerStyle={[layout.page, layout.list]}
+          ListHeaderComponent={
+            <View style={layout.stack}>
+              <XpChart />
+              <Section
+                title={t('progress.mastery', { course: course?.title })}
+                hint={t('progress.masteryHint')}
+              />
+            </View>
+          }
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ACHIEVEMENTS } from '../../config/achievements';
 import { colors } from '../../config/theme';
 import { useWorld } from '../../hooks/useActiveCourse';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { accuracyOf, starsFor } from '../../rules/lessons';
 import { STREAK_XP } from '../../rules/rewards';
 import { selectTodayLog } from '../../store/selectors';
@@ -23,7 +23,6 @@ interface ResultCardProps {
 }
 
 export function ResultCard({ session }: ResultCardProps): ReactElement {
-  const { t } = useTranslation();
   const { accent } = useWorld();
   const streak = useAppSelector(state => state.records.streak.current);
   const { counted } = useAppSelector(selectTodayLog);

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
 import { useForecast } from '../../hooks/useForecast';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useAppDispatch } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { SESSION_SIZE } from '../../rules/reviewQueue';
 import { closeSession, startReview } from '../../store/thunks/sessions';
@@ -19,7 +19,6 @@ import { ResultCard } from './ResultCard';
 import { ReviewChanges } from './ReviewChanges';
 
 function WhatIsLeft(): ReactElement | null {
-  const { t } = useTranslation();
   const start = useStartSession('replace');
   const { due, nextInDays } = useForecast();
   if (due === 0 && nextInDays === null) {
@@ -47,7 +46,6 @@ export function ResultsScreen({
   route,
   navigation,
 }: ScreenProps<'Results'>): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { session } = route.params;
   const isReview = session.lessonId === null;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { colors } from '../../config/theme';
 import { useQuestions } from '../../hooks/useContent';
+import { t } from '../../i18n';
 import type { SessionResult } from '../../types/records';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
@@ -26,7 +26,6 @@ function groupOf({ correct, next }: SessionResult): string {
 
 /** What a review retired, moved up and let slip. */
 export function ReviewChanges({ results }: ReviewChangesProps): ReactElement {
-  const { t } = useTranslation();
   const questions = useQuestions(results.map(it => it.questionId)).value ?? [];
   return (
     <>
@@ -40,7 +39,7 @@ export function ReviewChanges({ results }: ReviewChangesProps): ReactElement {
               key={result.questionId}
               {...look}
               title={title}
-              detail={scheduleText(result.next, t)}
+              detail={scheduleText(result.next)}
             />
           ) : (
             []

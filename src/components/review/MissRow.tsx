@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { plusDays } from '../../rules/days';
 import { problemIdOf } from '../../rules/ids';
@@ -25,7 +25,6 @@ export const MissRow = memo(function OpenMiss({
   item,
   title,
 }: MissRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { questionId, reps } = item;
   const area = useServices().catalogue.area(questionId)?.title;
@@ -34,7 +33,7 @@ export const MissRow = memo(function OpenMiss({
     state => state.records.miss[problemIdOf(questionId)]?.answer ?? null,
   );
   const days = daysUntilDue(item, today);
-  const due = `${scheduleText(days, t)} · ${shortDate(plusDays(today, days))}`;
+  const due = `${scheduleText(days)} · ${shortDate(plusDays(today, days))}`;
   const left = reviewsToRetire(item);
   const toGo = t('notebook.toGo', { count: left });
 

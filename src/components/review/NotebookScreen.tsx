@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { colors } from '../../config/theme';
 import { useForecast } from '../../hooks/useForecast';
@@ -7,9 +6,11 @@ import { useLoaded } from '../../hooks/useLoaded';
 import { useNotebook } from '../../hooks/useNotebook';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { courseIdOf, problemIdOf } from '../../rules/ids';
 import { selectLearnedCount } from '../../store/selectors';
 import { DayChart } from '../common/DayChart';
+import { Deferred } from '../common/Deferred';
 import { Dock } from '../common/Dock';
 import { grouped } from '../common/format';
 import { Header } from '../common/Header';
@@ -23,8 +24,7 @@ import { Filter } from './Filter';
 import { MissRow } from './MissRow';
 import { ReviewButton } from './ReviewButton';
 
-export function NotebookScreen(): ReactElement {
-  const { t } = useTranslation();
+function Notebook(): ReactElement {
   const titles = useLoaded(useServices().catalogue.titles);
   const { items, courses, areas, scope, setScope } = useNotebook();
   const { due, waiting, byDay } = useForecast();
@@ -82,42 +82,50 @@ export function NotebookScreen(): ReactElement {
   );
 
   return (
+    <Dock
+      controls={
+        <View style={layout.row}>
+          <ReviewButton />
+        </View>
+      }
+    >
+      <FlatList
+        data={titles.value ? items : []}
+        keyExtractor={item => item.questionId}
+        renderItem={({ item }) => (
+          <MissRow
+            item={item}
+            title={titles.value?.[problemIdOf(item.questionId)] ?? ''}
+          />
+        )}
+        initialNumToRender={4}
+        windowSize={3}
+        tabIndex={0}
+        contentContainerStyle={[layout.page, layout.list]}
+        ListHeaderComponent={summary}
+        ListEmptyComponent={
+          titles.value ? (
+            <Message
+              icon="notebook-check-outline"
+              title={t('notebook.empty')}
+              hint={t('notebook.emptyHint')}
+            />
+          ) : (
+            <Waiting on={titles} />
+          )
+        }
+      />
+    </Dock>
+  );
+}
+
+export function NotebookScreen(): ReactElement {
+  return (
     <Screen>
       <Header title={t('notebook.title')} />
-      <Dock
-        controls={
-          <View style={layout.row}>
-            <ReviewButton />
-          </View>
-        }
-      >
-        <FlatList
-          data={titles.value ? items : []}
-          keyExtractor={item => item.questionId}
-          renderItem={({ item }) => (
-            <MissRow
-              item={item}
-              title={titles.value?.[problemIdOf(item.questionId)] ?? ''}
-            />
-          )}
-          initialNumToRender={4}
-          windowSize={3}
-          tabIndex={0}
-          contentContainerStyle={[layout.page, layout.list]}
-          ListHeaderComponent={summary}
-          ListEmptyComponent={
-            titles.value ? (
-              <Message
-                icon="notebook-check-outline"
-                title={t('notebook.empty')}
-                hint={t('notebook.emptyHint')}
-              />
-            ) : (
-              <Waiting on={titles} />
-            )
-          }
-        />
-      </Dock>
+      <Deferred>
+        <Notebook />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
 import { useForecast } from '../../hooks/useForecast';
 import { useStartSession } from '../../hooks/useStartSession';
+import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { SESSION_SIZE } from '../../rules/reviewQueue';
 import { startReview } from '../../store/thunks/sessions';
@@ -13,7 +13,6 @@ import { Touchable } from '../common/Touchable';
 
 /** Starts a review in one tap. With nothing due, it says when the next one is. */
 export function ReviewButton(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const start = useStartSession();
   const { due, nextInDays } = useForecast();

@@ -1,7 +1,6 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { colors } from '../../config/theme';
+import { t } from '../../i18n';
 import { Pill } from '../common/Pill';
 
 interface SchedulePillProps {
@@ -9,10 +8,7 @@ interface SchedulePillProps {
   next: number | 'learned';
 }
 
-export function scheduleText(
-  next: SchedulePillProps['next'],
-  t: TFunction,
-): string {
+export function scheduleText(next: SchedulePillProps['next']): string {
   if (next === 'learned') {
     return t('review.learned');
   }
@@ -20,13 +16,12 @@ export function scheduleText(
 }
 
 export function SchedulePill({ next }: SchedulePillProps): ReactElement {
-  const { t } = useTranslation();
   const learned = next === 'learned';
   return (
     <Pill
       icon={learned ? 'check-decagram' : 'autorenew'}
       color={learned ? colors.right : colors.text}
-      text={scheduleText(next, t)}
+      text={scheduleText(next)}
     />
   );
 }

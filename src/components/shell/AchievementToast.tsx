@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACHIEVEMENTS } from '../../config/achievements';
 import { colors, radius, space } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { announcementShown } from '../../store/statusSlice';
 import { AppText, Pinned } from '../common/AppText';
 import { Entrance } from '../common/Entrance';
@@ -14,7 +14,6 @@ import { layout } from '../common/layout';
 const SHOWN_MS = 2500;
 
 export function AchievementToast(): ReactElement | null {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const achievement = useAppSelector(({ status }) =>

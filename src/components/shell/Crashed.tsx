@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { closeSession } from '../../store/thunks/sessions';
 import { Button } from '../common/Button';
 import { Message } from '../common/Message';
 
 /** The store outlives a screen that throws, so a retry reopens the lesson. */
 export function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const inSession = useAppSelector(state => state.records.session !== null);
   return (

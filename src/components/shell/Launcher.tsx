@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { Navigator } from '../../navigation/Navigator';
 import { followDevice, launch } from '../../store/thunks/launch';
 import { Button } from '../common/Button';
@@ -12,7 +12,6 @@ import { Notices } from './Notices';
 
 /** Opens the learner's records, then the app. */
 export function Launcher(): ReactElement | null {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const phase = useAppSelector(state => state.status.phase);
 

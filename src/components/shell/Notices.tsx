@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -7,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { colors, space } from '../../config/theme';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import { damageSeen } from '../../store/statusSlice';
 import { retrySave } from '../../store/thunks/save';
 import { AppText } from '../common/AppText';
@@ -41,7 +41,6 @@ function Notice({ title, hint, action, onPress }: NoticeProps): ReactElement {
 
 /** Storage faults, in a strip that pushes the app down rather than covering it. */
 export function Notices({ children }: NoticesProps): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const saveFailed = useAppSelector(state => state.status.saveFailed);
   const count = useAppSelector(state => state.status.damagedRecords);

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -9,7 +8,6 @@ import {
 import { Provider } from 'react-redux';
 import { colors } from '../../config/theme';
 import { ServicesContext } from '../../hooks/useServices';
-import { i18n } from '../../i18n';
 import type { Services } from '../../services/types';
 import { createStore } from '../../store/store';
 import { Launcher } from './Launcher';
@@ -24,13 +22,11 @@ export function Root({ services }: RootProps): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <ServicesContext value={services}>
-            <Provider store={store}>
-              <Launcher />
-            </Provider>
-          </ServicesContext>
-        </I18nextProvider>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <Launcher />
+          </Provider>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

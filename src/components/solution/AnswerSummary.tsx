@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
+import { t } from '../../i18n';
 import type { Answer } from '../../types/answers';
 import type { Question } from '../../types/content';
 import { speechOf, TileFace } from '../answers/TileFace';
@@ -30,7 +30,6 @@ export function AnswerSummary({
   question,
   answer,
 }: AnswerSummaryProps): ReactElement | null {
-  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const lines = answerLines(question, answer);
   if (lines.length === 0) {

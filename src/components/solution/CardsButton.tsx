@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAreaContent } from '../../hooks/useContent';
+import { t } from '../../i18n';
 import { Button, type ButtonProps } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Typeset } from '../typeset/Typeset';
@@ -14,7 +14,6 @@ export function CardsButton({
   lessonId,
   style,
 }: CardsButtonProps): ReactElement {
-  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const lesson = useAreaContent(lessonId).value?.lessons.find(
     it => it.id === lessonId,

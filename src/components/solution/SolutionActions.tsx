@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShare } from '../../hooks/useShare';
+import { t } from '../../i18n';
 import type { Question } from '../../types/content';
 import { Button } from '../common/Button';
 import { layout } from '../common/layout';
@@ -17,7 +17,6 @@ export function SolutionActions({
   question,
   onPractice,
 }: SolutionActionsProps): ReactElement {
-  const { t } = useTranslation();
   const share = useShare();
   return (
     <View style={layout.wrap}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useQuestions } from '../../hooks/useContent';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../common/Header';
 import { Screen } from '../common/Screen';
@@ -13,7 +13,6 @@ export function SolutionScreen({
   route,
   navigation,
 }: ScreenProps<'Solution'>): ReactElement {
-  const { t } = useTranslation();
   const { questionId, answer, fromExam } = route.params;
   const caption = useServices().catalogue.area(questionId)?.title ?? '';
   const questions = useQuestions([questionId]);

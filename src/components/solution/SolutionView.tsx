@@ -1,8 +1,8 @@
 import { type ReactElement, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../config/theme';
 import { useStateFor } from '../../hooks/useStateFor';
+import { t } from '../../i18n';
 import { layout } from '../common/layout';
 import type { Scene } from '../player/scene';
 import type { BlockLayout } from '../typeset/messages';
@@ -21,7 +21,6 @@ export function SolutionView({
   solution,
   onOpen,
 }: SolutionViewProps): ReactElement {
-  const { t } = useTranslation();
   const textId = solution ? id : 'idle';
   const verdictHeight = useRef(0);
   const [shownBlocks, setShownBlocks] = useStateFor(textId, 0);

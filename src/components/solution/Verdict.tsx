@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { colors, radius, space } from '../../config/theme';
+import { t } from '../../i18n';
 import { answerReward } from '../../rules/rewards';
 import type { Answer } from '../../types/answers';
 import type { Question } from '../../types/content';
@@ -40,7 +40,6 @@ export function Verdict({
   revisited,
   result,
 }: VerdictProps): ReactElement {
-  const { t } = useTranslation();
   const verdict = verdictOf(question, answer, fromExam);
   const { icon, color, wash } = VERDICT_LOOKS[verdict];
   const word = t(`solution.verdict.${verdict}`);

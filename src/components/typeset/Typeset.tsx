@@ -22,6 +22,7 @@ interface TypesetProps {
 }
 
 const MOST_RESTARTS = 2;
+const NOTHING = { id: '', height: 0, blocks: [] as BlockLayout[] };
 
 /** Markdown and TeX in a WebView that starts once and gets new text by message. */
 export function Typeset({
@@ -35,11 +36,7 @@ export function Typeset({
   const view = useRef<WebView>(null);
   const [deaths, setDeaths] = useState(0);
   const [starts, setStarts] = useState(0);
-  const [laidOut, setLaidOut] = useState({
-    id: '',
-    height: 0,
-    blocks: [] as BlockLayout[],
-  });
+  const [laidOut, setLaidOut] = useState(NOTHING);
   const request = JSON.stringify({
     id,
     blocks,
@@ -47,12 +44,15 @@ export function Typeset({
     fontScale,
     accent,
   } satisfies TypesetRequest);
+  const empty = blocks.length === 0;
 
   useEffect(() => {
-    if (starts > 0) {
+    if (empty) {
+      setLaidOut(NOTHING);
+    } else if (starts > 0) {
       view.current?.postMessage(request);
     }
-  }, [request, starts]);
+  }, [empty, request, starts]);
 
   function receive({ nativeEvent }: WebViewMessageEvent): void {
     const message: PageMessage = JSON.parse(nativeEvent.data);

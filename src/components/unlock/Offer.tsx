@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { catalogueSize } from '../../catalogue/size';
 import { colors } from '../../config/theme';
 import { useOpenCourse } from '../../hooks/useOpenCourse';
 import type { Purchase } from '../../hooks/usePurchase';
 import { useServices } from '../../hooks/useServices';
+import { t } from '../../i18n';
 import type { CourseOutline } from '../../types/content';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -23,7 +23,6 @@ interface OfferProps {
 }
 
 function Price({ online, price }: Purchase): ReactElement {
-  const { t } = useTranslation();
   if (!online) {
     return <Remark tone="notice" text={t('unlock.offline')} />;
   }
@@ -60,7 +59,6 @@ function Price({ online, price }: Purchase): ReactElement {
 }
 
 export function Offer({ purchase, course }: OfferProps): ReactElement {
-  const { t } = useTranslation();
   const open = useOpenCourse();
   const { courses, areas, questions, problems } = catalogueSize(
     useServices().catalogue.courses,

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Purchase } from '../../hooks/usePurchase';
+import { t } from '../../i18n';
 import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { Section } from '../common/Section';
@@ -11,7 +11,6 @@ interface RestoreProps {
 }
 
 export function Restore({ purchase }: RestoreProps): ReactElement {
-  const { t } = useTranslation();
   const [code, setCode] = useState('');
   return (
     <Section title={t('unlock.restoreTitle')} hint={t('unlock.restoreHint')}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../config/theme';
 import type { Purchase } from '../../hooks/usePurchase';
+import { t } from '../../i18n';
 import { AppText } from '../common/AppText';
 import { layout } from '../common/layout';
 import { Remark } from '../common/Remark';
@@ -18,7 +18,6 @@ export function StoreStatus({
   purchase: { status, stopWaiting },
   errand,
 }: StoreStatusProps): ReactElement | null {
-  const { t } = useTranslation();
   if (status?.errand !== errand || !status.outcome) {
     return null;
   }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { colors } from '../../config/theme';
 import { useOpenCourse } from '../../hooks/useOpenCourse';
 import { usePurchase } from '../../hooks/usePurchase';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { AppText } from '../common/AppText';
 import { Header } from '../common/Header';
@@ -20,7 +20,6 @@ export function UnlockScreen({
   route,
   navigation,
 }: ScreenProps<'Unlock'>): ReactElement {
-  const { t } = useTranslation();
   const open = useOpenCourse();
   const purchase = usePurchase();
   const course = useServices().catalogue.course(route.params.courseId ?? '');

@@ -1,4 +1,4 @@
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { nameFault } from '../../rules/profile';
 import type { Profile } from '../../types/records';
 import { recordsCleared } from '../recordsSlice';
@@ -10,7 +10,7 @@ export const createProfile =
   (dailyGoalXp: number): Thunk =>
   (dispatch, _, { clock }) => {
     const profile = {
-      name: i18n.t('profile.defaultName'),
+      name: t('profile.defaultName'),
       avatarId: 1,
       dailyGoalXp,
       reminderTime: null,

@@ -1,4 +1,4 @@
-import { i18n } from '../../i18n';
+import { t } from '../../i18n';
 import { nextReminder } from '../../rules/profile';
 import { reminderChecked } from '../statusSlice';
 import type { Thunk } from '../store';
@@ -16,9 +16,9 @@ export const syncReminder =
       const time = getState().records.profile?.reminderTime;
       if (time && allowed) {
         await reminders.schedule(nextReminder(time, clock.now()), {
-          channel: i18n.t('reminder.channel'),
-          title: i18n.t('reminder.notificationTitle'),
-          body: i18n.t('reminder.notificationBody'),
+          channel: t('reminder.channel'),
+          title: t('reminder.notificationTitle'),
+          body: t('reminder.notificationBody'),
         });
       } else {
         await reminders.cancel();

@@ -1,11 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useAppNavigation } from '../navigation/routes';
-import { reportDueChanged } from '../store/statusSlice';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppNavigation } from '../../navigation/routes';
+import { reportDueChanged } from '../../store/statusSlice';
+
+interface DueReportProps {
+  how: 'push' | 'replace';
+}
 
 /** Opens the report of an exam that has just ended, once this screen is in front. */
-export function useDueReport(how: 'push' | 'replace'): void {
+export function DueReport({ how }: DueReportProps): null {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const focused = useIsFocused();
@@ -16,4 +20,5 @@ export function useDueReport(how: 'push' | 'replace'): void {
       navigation[how]('Report', { formId });
     }
   }, [dispatch, focused, formId, how, navigation]);
+  return null;
 }
