@@ -499,7 +499,7 @@ lessons:
             - text: $h(c) = @{F[1] + 1}$, Intermediate Value Theorem
               why: That value lies between $f(1)$ and $f(4)$, but not between $h(1) = @{F[4]}$ and $h(4) = @{F[2]}$.
             - text: $h'(c) = @{F[3]}$, Intermediate Value Theorem
-              why: That number lies between two values of $h$, so it must be a value of $h$, not of $h'$.
+              why: That number lies between two values of $h$, so it must be a value of $h$. It need not be a value of $h'$.
         steps:
           - title: Find the composite's values at the endpoints
             text: |
@@ -507,7 +507,7 @@ lessons:
               $$\begin{aligned} h(1) &= f(4) = @{F[4]} \\ h(4) &= f(2) = @{F[2]} \end{aligned}$$
           - title: See which heights are guaranteed
             text: |
-              A composite of differentiable functions is differentiable, and so continuous. The Intermediate Value Theorem gives every height from @{F[2]} to @{F[4]}, and no others.
+              A composite of differentiable functions is differentiable, and so continuous. The Intermediate Value Theorem guarantees every height between @{F[2]} and @{F[4]}, and says nothing about other heights.
           - title: See which slope is guaranteed
             text: |
               The Mean Value Theorem gives a point where the slope of $h$ equals its average rate of change.

@@ -302,8 +302,8 @@ lessons:
               why: That differentiates the logarithm but leaves out the inner derivative $2x$.
             - value: '0'
               why: The top approaches 0, but so does the bottom, and their ratio need not be small.
-            - value: 2 * N / (N^2 + c)
-              why: That evaluates the derivative at @{N}. The input being nudged by $h$ is @{a}.
+            - value: 1 / (2 * a)
+              why: That differentiates $\ln u$ as $1/u'$. The chain rule gives $u'/u$.
         verify: 'near(answer, (log((a + 1e-6)^2 + c) - log(a^2 + c)) / 1e-6, 1e-4)'
         steps:
           - title: Name the function whose input is nudged

@@ -441,7 +441,7 @@ lessons:
             text: |
               The velocity is then $@{vec([2 * T - p, 4 * T])}$.
               $$\sqrt{@{(2 * T - p)^2} + @{16 * T^2}} = @{surd(4 * p^2 / 5)}$$
-        takeaway: The least speed usually comes when neither velocity component is zero, so minimize their sum of squares.
+        takeaway: The least speed need not come when a velocity component is zero, so minimize the sum of their squares.
       - id: endless-spiral-length
         title: The length of an endless spiral
         skill: 3

@@ -526,7 +526,7 @@ lessons:
           The circle $r = 2\sin\theta$ is complete after $0 \le \theta \le \pi$. Its area is $\int_0^\pi (1 - \cos 2\theta)\,d\theta = \pi$.
       - title: Follow a ray out from the origin
         text: |
-          Set the two radii equal to find where the curves cross. Then imagine a ray through the region.
+          Set the two radii equal to find crossings, and check a sketch for any this misses, such as the origin. Then imagine a ray through the region.
 
           If it enters at one curve and leaves at the other, subtract the **squares** of the radii:
           $$A = \frac12\int_\alpha^\beta (R^2 - r^2)\,d\theta$$

@@ -178,7 +178,7 @@ lessons:
             text: |
               Both conditions are strict, so neither endpoint is included.
               $$@{frac(c + 1, k)} < p < @{m}$$
-        takeaway: With $n$ in the base a series is a $p$-series, and with $n$ in the exponent it is geometric.
+        takeaway: A fixed power of $n$ gives a $p$-series, and a fixed number raised to the power $n$ gives a geometric series.
       - id: sum-between-integral-bounds
         title: What an integral says about a sum
         skill: 2
@@ -476,7 +476,7 @@ lessons:
               This is less than 1, so the series converges.
           - title: Rule out the remaining series
             text: |
-              The factors $@{b}^n$ and $@{b + 1}^n$ raise the limit to 1 and to $@{b + 1}/@{b}$, and neither is below 1. The series of the ratios themselves fails the $n$th-term test.
+              The factor $@{b + 1}^n$ raises the limit above 1, so that series diverges. The factor $@{b}^n$ makes it exactly 1, which decides nothing, but $a_n = 1/@{b}^n$ would give the harmonic series. The series of the ratios themselves fails the $n$th-term test.
         takeaway: Powers of $n$ never change the ratio test's limit, but exponential factors multiply it.
   - id: alternating-series
     title: Alternating Series and Their Errors
@@ -502,7 +502,7 @@ lessons:
           So $\sum (-1)^n/n^2$ converges absolutely, and $\sum (-1)^n/n$ converges conditionally. Alternating signs cannot save a series whose terms do not approach 0. Watch for signs in disguise, too: $\cos(n\pi)$ is $(-1)^n$.
       - title: The next term bounds the error
         text: |
-          When the alternating series test applies, the sum lies between any two consecutive partial sums. So the error in stopping is smaller than the **first omitted term**, and that term's sign shows which way the true sum lies.
+          Once the sizes in an alternating series are decreasing to 0, the sum lies between any two consecutive partial sums. So the error in stopping is smaller than the **first omitted term**, and that term's sign shows which way the true sum lies.
 
           For $1 - \tfrac14 + \tfrac19 - \cdots$, two terms give $\tfrac34$. The next term is $+\tfrac19$, so the sum is greater than $\tfrac34$, by less than $\tfrac19$.
     problems:

@@ -1,0 +1,21 @@
+agreed:
+  - tank-with-fading-inflow.2
+  - average-of-x-log-x.1
+  - line-touching-wave.1
+  - distance-with-parts.2
+  - finite-gap-between-tails.2
+  - crossing-exponential-tails.1
+  - four-solids-one-region.2
+  - endless-square-sections.2
+  - semicircles-on-arch.1
+  - disks-with-partial-fractions.1
+  - bowl-about-y-axis.3
+  - endless-washers.1
+  - length-of-a-wave.3
+  - three-halves-power-length.2
+  - function-from-length-integral.1
+  - perimeter-of-region.3
+  - value-from-length-integral.2
+  - perfect-square-length.1
+disagreed: []
+flagged: []

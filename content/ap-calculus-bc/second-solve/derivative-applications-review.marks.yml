@@ -1,0 +1,24 @@
+agreed:
+  - double-zero-at-one.1
+  - acceleration-from-position-rule.1
+  - rotating-beam.3
+  - limit-with-unknown-function.1
+  - opening-arms.3
+  - sight-line-to-particle.1
+  - claims-and-theorems.2
+  - tangent-estimate-to-the-left.1
+  - continuous-only.2
+  - fewest-zeros-of-second-derivative.3
+  - theorem-for-composite.1
+  - starting-values-for-overestimate.2
+  - parameter-from-minimum.1
+  - maximum-of-tilted-composite.1
+  - rectangle-under-bell.2
+  - inflection-after-subtracting.1
+  - inflection-after-subtracting.2
+  - inflection-after-subtracting.3
+  - minima-of-even-composite.3
+  - when-endpoint-wins.3
+  - reversed-composite-shape.1
+disagreed: []
+flagged: []

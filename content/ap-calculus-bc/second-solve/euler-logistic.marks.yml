@@ -1,0 +1,23 @@
+agreed:
+  - two-steps-forward.1
+  - stepping-backward.2
+  - error-from-slope-field.1
+  - error-from-slope-field.2
+  - error-from-slope-field.3
+  - unknown-initial-value.3
+  - estimate-and-direction.1
+  - size-of-euler-error.2
+  - capacity-from-expanded-form.1
+  - four-starting-populations.2
+  - greatest-growth-rate.1
+  - time-of-fastest-growth.1
+  - harvested-lake.3
+  - peak-from-two-rates.3
+  - equation-from-births-and-deaths.1
+  - deriving-logistic-solution.1
+  - equation-from-peak-growth.3
+  - separable-with-parts.2
+  - limit-of-separable-solution.3
+  - time-to-reach-level.1
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - same-bottom-different-tops.1
+  - trapezoid-accumulation.3
+  - substitute-then-divide.3
+  - quadratic-under-root.1
+  - limit-of-a-sum.3
+  - second-derivative-of-accumulation.3
+  - log-plus-arctangent.2
+  - linear-times-cosine.2
+  - parts-from-table.1
+  - two-linear-factors.2
+  - square-times-exponential.1
+  - arctangent-alone.1
+  - integral-that-returns.3
+  - substitution-then-fractions.1
+  - asymptote-at-upper-limit.3
+  - tail-by-substitution.1
+  - cube-root-across-asymptote.1
+  - hidden-asymptote.1
+  - exponents-for-two-integrals.1
+  - logarithm-near-zero.3
+  - logarithms-at-infinity.1
+disagreed: []
+flagged: []

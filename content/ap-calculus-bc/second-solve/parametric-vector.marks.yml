@@ -1,0 +1,21 @@
+agreed:
+  - tangents-at-four-times.2
+  - tangent-at-given-point.2
+  - second-derivative-formula.1
+  - second-derivative-from-rates.2
+  - slopes-at-crossing.2
+  - concave-up-parameter-values.2
+  - speed-at-a-moment.2
+  - acceleration-vector.1
+  - length-integral-between-points.2
+  - polynomial-curve-length.1
+  - least-speed.1
+  - endless-spiral-length.1
+  - meanings-of-motion-integrals.2
+  - position-from-velocity.3
+  - displacement-from-graphs.2
+  - position-from-acceleration.3
+  - position-at-highest-point.1
+  - back-and-forth-segment.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - polar-to-rectangular.2
+  - equation-of-limacon.3
+  - rate-of-distance-from-origin.3
+  - side-and-direction.1
+  - side-and-direction.2
+  - side-and-direction.3
+  - gap-between-two-curves.1
+  - farthest-from-origin.1
+  - slope-on-vertical-axis.1
+  - order-of-petals.1
+  - slope-from-polar-values.3
+  - angles-of-inner-loop.2
+  - slopes-at-the-pole.3
+  - leftmost-points.1
+  - area-swept-by-spiral.2
+  - area-of-odd-rose.2
+  - inside-circle-outside-cardioid.2
+  - area-of-inner-loop.3
+  - between-turns-of-spiral.2
+  - inside-both-curves.1
+disagreed: []
+flagged: []

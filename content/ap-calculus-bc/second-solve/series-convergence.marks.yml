@@ -1,0 +1,21 @@
+agreed:
+  - shifted-geometric-sum.3
+  - verdicts-for-four-series.1
+  - tail-from-partial-sums.3
+  - parameter-in-two-series.3
+  - sum-between-integral-bounds.3
+  - telescoping-with-gap.3
+  - ratio-with-double-factorial.2
+  - build-a-comparison.1
+  - valid-comparison.2
+  - exponent-by-limit-comparison.1
+  - factorial-against-n-to-the-n.2
+  - consequence-of-ratio-limit.3
+  - classify-three-series.2
+  - terms-for-accuracy.1
+  - bracket-the-sum.1
+  - find-the-conditional-series.1
+  - exponents-for-conditional.1
+  - sizes-that-do-not-decrease.2
+disagreed: []
+flagged: []

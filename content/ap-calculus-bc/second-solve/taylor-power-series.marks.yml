@@ -1,0 +1,21 @@
+agreed:
+  - cubic-estimate-from-derivatives.3
+  - cubic-coefficient-of-root.3
+  - lagrange-from-table.1
+  - polynomial-from-differential-equation.2
+  - lagrange-left-of-center.1
+  - degree-for-accuracy.2
+  - recognize-four-sums.1
+  - radius-with-even-powers.1
+  - shifted-exponential-sum.1
+  - interval-with-endpoints.2
+  - convergence-from-two-points.3
+  - sum-with-powers-of-pi.3
+  - geometric-in-disguise.3
+  - coefficient-in-product.2
+  - series-for-an-integral.1
+  - high-derivative-from-series.2
+  - interval-of-derivative.3
+  - sum-by-differentiating.1
+disagreed: []
+flagged: []
