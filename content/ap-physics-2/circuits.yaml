@@ -243,7 +243,7 @@ lessons:
         prompt: |
           The battery and ammeter are ideal. The ammeter reads @{I1} A with the switch open, and @{I2} A with it closed. What is the resistance of Y?
         figures:
-          - alt: A @{V} V battery, an ammeter and a @{a} Ω resistor are in series with resistor X. A branch with a switch and resistor Y is in parallel with X.
+          - alt: The @{V} V battery, an ammeter and a @{a} Ω resistor are in series with resistor X. A branch with a switch and resistor Y is in parallel with X.
             circuit: |
               battery 0,1 0,0 @{V} V
               R 0,0 1.25,0 @{a} Ω
@@ -416,7 +416,7 @@ lessons:
         steps:
           - title: Find the property that each bulb keeps
             text: |
-              A bulb's power depends on its circuit, but its resistance does not. Use $R = (\Delta V)^2/P$.
+              A bulb's power depends on its circuit, but its resistance is taken as constant here. Use $R = (\Delta V)^2/P$.
               $$\begin{aligned} R_X &= 144/@{P1} = @{R1}\ \Omega \\ R_Y &= 144/@{P2} = @{R2}\ \Omega \end{aligned}$$
           - title: Find the current that they share
             text: |
@@ -485,7 +485,7 @@ lessons:
         prompt: |
           The battery and the voltmeter are ideal. What is the size of the voltmeter's reading?
         figures:
-          - alt: Two branches lie across a @{V} V battery. The left has @{a} Ω above @{b} Ω, and the right has @{c} Ω above @{d} Ω. A voltmeter joins the midpoints of the branches.
+          - alt: Two branches lie across the @{V} V battery. The left has @{a} Ω above @{b} Ω, and the right has @{c} Ω above @{d} Ω. A voltmeter joins the midpoints of the branches.
             circuit: |
               battery 0,1.5 0,0.5 @{V} V [left]
               wire 0,0.5 0,0 2.25,0
@@ -699,7 +699,7 @@ lessons:
         prompt: |
           The battery is ideal, and the capacitor is uncharged. What is the current in the battery just after the switch is closed, and what is it a long time later?
         figures:
-          - alt: A @{V} V battery, a switch and a @{a} Ω resistor feed two parallel branches. One is a @{b} Ω resistor. The other is a @{c} Ω resistor in series with a capacitor.
+          - alt: The @{V} V battery, a switch and the @{a} Ω resistor feed two parallel branches. One is a @{b} Ω resistor. The other is a @{c} Ω resistor in series with a capacitor.
             circuit: |
               battery 0,1 0,0 @{V} V [left]
               R 0,0 1.25,0 @{a} Ω
@@ -859,7 +859,7 @@ lessons:
         prompt: |
           The battery is ideal, and the switch has been closed for a long time. The switch is now opened. What is the current in the @{b} kΩ resistor just afterward?
         figures:
-          - alt: A @{V} V battery, a closed switch and a @{a} kΩ resistor feed two parallel branches. One is a @{b} kΩ resistor. The other is a @{c} kΩ resistor in series with a capacitor.
+          - alt: The @{V} V battery, a closed switch and a @{a} kΩ resistor feed two parallel branches. One is a @{b} kΩ resistor. The other is a @{c} kΩ resistor in series with a capacitor.
             circuit: |
               battery 0,1 0,0 @{V} V [left]
               R 0,0 1.25,0 @{a} kΩ

@@ -649,7 +649,7 @@ lessons:
         let:
           U: C * V^2 / 2e6
         prompt: |
-          A @{C} pF parallel-plate capacitor is filled with a slab of dielectric constant @{K}. It is charged to @{V} V and **disconnected**. The slab is slowly pulled out, and the plate separation is then slowly made @{n} times as large. Friction and edge effects are negligible. How much work is done in all, in microjoules?
+          With a slab of dielectric constant @{K} filling its gap, a parallel-plate capacitor has a capacitance of @{C} pF. It is charged to @{V} V and **disconnected**. The slab is slowly pulled out, and the plate separation is then slowly made @{n} times as large. Friction and edge effects are negligible. How much work is done in all, in microjoules?
         number:
           answer: U * (K * n - 1)
           unit: μJ
@@ -657,7 +657,7 @@ lessons:
             - value: U * K * n
               why: That is the final energy. The capacitor already held @{U} μJ before any work was done.
             - value: U * (1 - 1 / (K * n))
-              why: That is the energy change at a fixed potential difference. With the battery gone, it is the charge that is fixed.
+              why: That is the amount by which the stored energy would fall at a fixed potential difference. With the battery gone, it is the charge that is fixed.
         verify: Q = C * V; near(answer * 1e6, integrate(f(q) = q * K * n / C - q / C, 0, Q))
         steps:
           - title: Find the energy stored at the start

@@ -665,7 +665,7 @@ lessons:
           unit: cm
           slips:
             - value: f * (n + 1) / n
-              why: That takes the image distance as positive, which gives an inverted image of the same size.
+              why: That takes the image distance as positive, which gives the wanted enlargement but an inverted image.
             - value: f * (n - 1)
               why: That is the distance from the lens to the virtual image.
         verify: x = root(gap(u) = (1 + u / f) - u / answer, 0, 500); near(x / answer, n)

@@ -212,7 +212,7 @@ lessons:
           right: {value: 1240 / (b - c)}
           wrong:
             - value: 1240 / (c - d)
-              why: That jump starts from the top level, which needs a @{a - d} eV photon to reach.
+              why: That jump starts from the top level, which takes a photon of @{a - d} eV to reach.
             - value: 1240 / (a - c)
               why: That is the direct return to the ground state, which gives the shortest wavelength emitted.
             - value: 1240 / (a - b)
@@ -304,7 +304,7 @@ lessons:
           The constant in front is 2.43 picometers (pm). At 60°, any photon's wavelength grows by half of that, or about 1.2 pm.
     problems:
       - id: three-changes-to-a-photocell
-        title: Three changes to a photocell
+        title: Four changes to a photocell
         skill: 4
         prompt: |
           Light with 4 eV photons falls on a metal whose work function is 3 eV, and electrons are emitted. Each change below is made separately. Match it to its effect on the greatest kinetic energy of the electrons.
@@ -704,7 +704,7 @@ lessons:
         steps:
           - title: Identify the other product
             text: |
-              The fuel has 5 nucleons and 2 protons. Helium-4 takes both protons and 4 nucleons, which leaves one neutron.
+              The fuel has 2 protons and 3 neutrons. Helium-4 takes both protons and 2 of the neutrons, which leaves one neutron.
           - title: Find the mass that disappears
             text: |
               The fuel totals 5.0301 u, and the products total 5.0113 u. In u,

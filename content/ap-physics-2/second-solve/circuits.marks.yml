@@ -1,0 +1,22 @@
+agreed:
+  - rank-four-networks.1
+  - filament-curve.1
+  - resistivity-with-leads.2
+  - resistor-ladder.1
+  - equal-mass-wires.2
+  - current-before-and-after.2
+  - ring-of-wire.1
+  - switch-adds-a-bulb.1
+  - rated-bulbs-in-series.2
+  - battery-graph-load.3
+  - voltmeter-across-branches.3
+  - loading-voltmeter.1
+  - two-batteries-one-load.3
+  - three-capacitor-charge.3
+  - first-and-last-current.2
+  - capacitance-from-current-trace.2
+  - dielectric-in-series.1
+  - joined-in-reverse.1
+  - switch-reopened.1
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - path-by-way-of-mirror.3
+  - four-mirror-setups.1
+  - security-mirror.3
+  - wall-in-a-mirror.2
+  - lamp-and-wall.1
+  - same-size-twice.3
+  - rank-layer-speeds.1
+  - speed-from-surface-angles.3
+  - critical-angle-from-graph.2
+  - circle-of-light.1
+  - water-on-glass.1
+  - prism-deviation.1
+  - light-pipe-entry.1
+  - half-covered-lens.1
+  - image-from-one-ray.2
+  - magnifier-distance.1
+  - reciprocal-graph.2
+  - refocusing-the-screen.3
+  - two-sharp-positions.3
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - three-samples.1
+  - magnet-in-uniform-field.1
+  - beside-two-wires.3
+  - crossed-wires.2
+  - compass-under-a-wire.1
+  - above-two-wires.2
+  - charge-beside-a-wire.1
+  - charge-beside-a-wire.2
+  - charge-beside-a-wire.3
+  - crossed-fields.3
+  - magnet-on-a-balance.2
+  - two-ions-one-spectrometer.2
+  - loop-beside-a-wire.1
+  - crossing-a-field-strip.1
+  - rank-moving-loops.1
+  - fading-current.1
+  - coil-around-a-field.3
+  - magnet-through-a-ring.1
+  - rod-falling-on-rails.1
+  - pulling-a-larger-loop.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - rank-transitions.1
+  - photons-from-two-lasers.2
+  - matter-wave-of-an-ion.2
+  - third-spectral-line.3
+  - glow-after-absorption.2
+  - wavelength-of-freed-electron.2
+  - three-changes-to-a-photocell.1
+  - peak-after-more-power.2
+  - star-size-from-spectra.2
+  - stopping-potential-graph.2
+  - work-function-from-speeds.1
+  - photon-bounced-back.3
+  - fission-fragment-neutrons.1
+  - decay-series-count.1
+  - half-life-with-background.1
+  - fusion-rate.2
+  - age-from-daughters.1
+  - mass-from-alpha-energy.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - warm-tire.1
+  - rank-states.1
+  - hits-on-the-wall.1
+  - two-distributions.2
+  - speed-from-boyle-graph.2
+  - divided-cylinder.3
+  - metal-into-water.3
+  - two-heating-lines.1
+  - replacing-a-rod.3
+  - larger-hot-block.1
+  - two-layer-wall.1
+  - scaled-tank-cooling.2
+  - signs-of-four-processes.1
+  - cooling-in-a-room.1
+  - partition-removed.1
+  - triangular-cycle.1
+  - sloping-path-heat.3
+  - rising-piston.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - speed-from-two-snapshots.1
+  - sound-and-light-into-water.1
+  - thicker-tighter-wire.1
+  - pulse-at-a-knot.3
+  - partly-polarized-glare.1
+  - up-a-heavy-rope.2
+  - rank-siren-pitches.1
+  - overlapping-pulses.3
+  - falling-buzzer.1
+  - tuning-by-beats.1
+  - loops-and-hanging-mass.1
+  - pipe-from-resonances.1
+  - wavelength-from-fringes.3
+  - slit-under-liquid.1
+  - thinnest-coating.1
+  - counting-grating-spots.2
+  - bright-on-dark.3
+  - soap-film-two-colors.2
+disagreed: []
+flagged: []
