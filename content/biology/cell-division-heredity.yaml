@@ -177,9 +177,9 @@ lessons:
         prompt: |
           A cell has two copies of each gene. Protein A pushes a cell past the G₁ checkpoint, but normally only when a growth signal switches it on. Protein B holds the cell at the checkpoint unless active A overrides it. One copy of either gene makes enough protein to do its job. Which cell will divide with **no** growth signal?
         choice:
-          right: One with a single copy of A that is always on
+          right: One in which one of the two A copies is stuck on
           wrong:
-            - text: One with a single copy of B that does not work
+            - text: One in which one of the two B copies does not work
               why: Its other copy still makes enough B to hold the checkpoint.
             - text: One in which neither copy of A works at all
               why: That removes the accelerator, so the cell would stay in G₁ even with a signal.
@@ -234,30 +234,37 @@ lessons:
         title: Coats from pairs of alleles
         skill: 4
         prompt: |
-          One gene for rabbit coat color has several alleles. Full color (F) is dominant to every other. Himalayan (H) is dominant only to albino (a). Chinchilla (C) gives a gray coat when there are two copies. Match each genotype to its coat.
+          Three alleles of one gene affect a rabbit's coat. Full color (F) is dominant to both of the others, and Himalayan (H) is dominant to albino (a). Match each cross to the complete list of coats that its young can have.
         match:
-          - left: F and H
-            right: Full color
-            why: F hides whichever allele is paired with it.
-          - left: H and a
-            right: Himalayan
-            why: H is recessive to F, but it is dominant to a.
-          - left: a and a
-            right: Albino
-            why: The most recessive allele shows only when there is no other.
-          - left: C and C
-            right: Gray
-            why: With two identical alleles, there is nothing to hide the trait.
+          - left: FH × aa
+            right: Full color or Himalayan
+            why: The young are Fa or Ha, so the albino parent's allele is always hidden.
+          - left: Fa × Fa
+            right: Full color or albino
+            why: Any F gives full color, and an a from both parents gives an albino.
+          - left: Fa × Ha
+            right: All three coats
+            why: FH and Fa are full color, Ha is Himalayan and aa is albino.
+          - left: FF × Ha
+            right: Full color only
+            why: All the young receive an F, which hides both H and a.
         steps:
-          - title: Start with the pairs of identical alleles
+          - title: Take one allele from each parent
             text: |
-              Dominance does not come into these. Two copies of a give an albino, and two of C give gray.
-          - title: Rank the alleles in the mixed pairs
+              Each gamete carries one of its parent's two alleles, so list every pairing.
+
+              | Cross | Possible young |
+              |---|---|
+              | FH × aa | Fa, Ha |
+              | Fa × Fa | FF, Fa, aa |
+              | Fa × Ha | FH, Fa, Ha, aa |
+              | FF × Ha | FH, Fa |
+          - title: Let the dominant allele of each pair show
             text: |
-              F is dominant to H, and H is dominant to a.
-          - title: Let the higher allele of each pair show
+              FF, FH and Fa are full color, Ha is Himalayan, and aa is albino. The same allele H is hidden in FH but seen in Ha.
+          - title: Collect the coats for each cross
             text: |
-              F with H gives full color. H with a gives Himalayan, so the same allele H is hidden in one rabbit and seen in the other.
+              All four crosses can give full color. FH × aa adds Himalayan, Fa × Fa adds albino, Fa × Ha adds both, and FF × Ha adds neither.
         takeaway: An allele is dominant or recessive only in relation to the allele that it is paired with.
       - id: find-the-meiosis
         title: An unfamiliar life cycle

@@ -179,7 +179,7 @@ lessons:
             - value: B
               why: That leaves the prophage in one cell only. It is copied with the chromosome, so every descendant has it.
             - value: 2 * n * B
-              why: That adds two cells in each round. Each round doubles the number.
+              why: That counts two cells for each round. Each round doubles the number, so the twos multiply.
         verify: answer == iterate(f(x) = x + x, B, h * 60 / g)
         steps:
           - title: Count the rounds of division

@@ -232,7 +232,7 @@ lessons:
         text: |
           In a **food web**, each arrow points from the food to its eater. When a species is lost, its prey tend to increase and its predators to decline. A predator with no other food suffers most.
 
-          The effects then travel on. Without wolves, elk increase, and so willows decline. Beavers, which also need willows, decline too, although wolves never fed them.
+          The effects then travel on. Without wolves, elk increase, and so willows decline. Beavers, which also need willows, decline too, although no arrow here joins them to the wolves.
         figures:
           - alt: Willows are eaten by elk and by beavers. Elk are eaten by wolves.
             graph: |

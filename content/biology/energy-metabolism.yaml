@@ -393,7 +393,7 @@ lessons:
     cards:
       - title: Two linked stages
         text: |
-          In the **light reactions**, chlorophyll in a chloroplast's thylakoid membranes absorbs light, which raises electrons to a high energy. They are replaced by splitting water, which releases O₂. Their energy is stored in **ATP** and **NADPH**.
+          In the **light reactions**, chlorophyll in a chloroplast's thylakoid membranes absorbs light, which raises electrons to a high energy. They are replaced by splitting water, which releases O₂. The electrons pass along a chain that pumps H⁺, and end up in **NADPH**. The H⁺ flows back and drives the making of **ATP**.
 
           In the surrounding fluid, the **stroma**, the **Calvin cycle** spends that ATP and NADPH to turn CO₂ into a three-carbon sugar. The cycle absorbs no light itself. The plant builds glucose and starch from its product.
         figures:
@@ -573,7 +573,7 @@ lessons:
           options:
             - id: P
               text: That of P only
-              why: Q levels off later, but at @{a} its curve is still rising steeply.
+              why: Q does level off in brighter light, but at @{a} its curve is still rising steeply.
             - id: Q
               text: That of Q only
               why: The height of a curve does not show what limits it. P's curve is rising at @{a}, so P is short of light.

@@ -1,0 +1,27 @@
+agreed:
+  - name-the-cell.1
+  - name-the-cell.2
+  - name-the-cell.3
+  - box-ratio.2
+  - one-test-for-two-cells.1
+  - one-test-for-two-cells.2
+  - growing-egg.3
+  - largest-cell.3
+  - cells-and-equipment.1
+  - milk-protein-route.1
+  - organelle-profile.1
+  - organelle-profile.2
+  - organelle-profile.3
+  - golgi-blocked.2
+  - which-side-faces-out.1
+  - four-crossings.1
+  - four-bags.1
+  - which-costs-energy.1
+  - which-costs-energy.2
+  - which-costs-energy.3
+  - salt-against-sugar.1
+  - salt-against-sugar.2
+  - salt-against-sugar.3
+  - final-cell-water.2
+disagreed: []
+flagged: []

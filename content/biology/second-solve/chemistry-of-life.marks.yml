@@ -1,0 +1,25 @@
+agreed:
+  - four-water-effects.1
+  - rank-by-acidity.2
+  - ph-ratio.3
+  - boiling-points.1
+  - antacid-ph.1
+  - subunit-to-product.1
+  - subunit-to-product.2
+  - subunit-to-product.3
+  - waters-from-a-chain.1
+  - digest-an-unknown.1
+  - digest-an-unknown.2
+  - digest-an-unknown.3
+  - digest-an-unknown.4
+  - sugar-chain-formula.1
+  - chains-from-water.3
+  - rank-cooking-fats.2
+  - four-treatments.1
+  - double-bonds-from-formula.2
+  - what-was-lost.1
+  - what-was-lost.2
+  - what-was-lost.3
+  - trans-fat.1
+disagreed: []
+flagged: []

@@ -1,0 +1,29 @@
+agreed:
+  - lytic-steps.1
+  - which-domain.1
+  - which-domain.2
+  - which-domain.3
+  - hidden-phage-steps.1
+  - count-the-archaea.3
+  - phages-after-waiting.1
+  - four-livelihoods.1
+  - fungus-or-not.1
+  - fungus-or-not.2
+  - fungus-or-not.3
+  - growth-conditions.1
+  - growth-conditions.2
+  - growth-conditions.3
+  - growth-conditions.4
+  - clear-halo.1
+  - sealed-cave.1
+  - onto-dry-land.1
+  - tide-pool-phyla.1
+  - predict-the-plant.1
+  - predict-the-plant.2
+  - predict-the-plant.3
+  - fern-under-cover.1
+  - misleading-adults.1
+  - misleading-adults.2
+  - misleading-adults.3
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - recapture-estimate.2
+  - unchecked-growth.2
+  - biased-estimate.1
+  - biased-estimate.2
+  - same-growth-twice.3
+  - survey-then-forecast.1
+  - four-partnerships.1
+  - who-loses-most.1
+  - who-loses-most.2
+  - plant-and-fungus.1
+  - plant-and-fungus.2
+  - plant-and-fungus.3
+  - cascade-sequence.1
+  - cats-rats-birds.3
+  - nitrogen-to-a-fox.1
+  - energy-up-the-chain.3
+  - people-per-field.2
+  - new-aquarium.1
+  - clover-and-bacteria.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - coupled-total.1
+  - two-enzymes-one-tube.2
+  - recharge-adp.2
+  - antifreeze-antidote.1
+  - branched-feedback.1
+  - electron-to-water.1
+  - labeled-atoms.1
+  - labeled-atoms.2
+  - glucose-without-air.3
+  - cycle-without-oxygen.1
+  - share-fermented.3
+  - sunlight-to-starch.1
+  - limit-at-a-point.1
+  - limit-at-a-point.2
+  - sugar-in-the-dark.1
+  - calvin-budget.2
+  - sun-and-shade.1
+  - sun-and-shade.2
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - resistance-story.1
+  - before-and-after.1
+  - before-and-after.2
+  - before-and-after.3
+  - mean-of-survivors.1
+  - share-after-doses.2
+  - cost-of-resistance.1
+  - four-barriers.1
+  - same-plan-or-same-job.1
+  - same-plan-or-same-job.2
+  - two-monkeyflowers.1
+  - two-monkeyflowers.2
+  - two-monkeyflowers.3
+  - desert-lookalikes.1
+  - count-the-species.3
+  - nearest-on-the-tree.1
+  - branching-order.2
+  - smallest-clade.1
+  - odd-tree-out.1
+  - odd-tree-out.2
+  - odd-tree-out.3
+  - conflicting-traits.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - rank-the-weather.1
+  - potato-seasons.1
+  - potato-seasons.2
+  - greased-leaves.2
+  - ringed-branch.1
+  - ringed-branch.2
+  - midday-dip.1
+  - pollen-to-root.1
+  - capped-seedlings.1
+  - capped-seedlings.2
+  - capped-seedlings.3
+  - seeds-in-a-pod.1
+  - agar-blocks.1
+  - agar-blocks.2
+  - half-seeds.1
+  - four-habitats.1
+  - body-temperature-lines.1
+  - body-temperature-lines.2
+  - days-on-one-meal.2
+  - fish-from-where.1
+  - fish-from-where.2
+  - feed-for-growth.2
+disagreed: []
+flagged: []
