@@ -662,7 +662,7 @@ lessons:
           - title: Use the period to link stiffness and inertia
             text: |
               The angular frequency is a constant of the motion, and it is not the disk's rate of turning.
-              $$\sqrt{\frac{\kappa}{I}} = \frac{2\pi}{@{T}} \approx @{sig(w, 3)}\ \text{s}^{-1}$$
+              $$\sqrt{\frac{\kappa}{I}} = \frac{2\pi}{@{T}} \approx @{sig(w, 4)}\ \text{s}^{-1}$$
           - title: Conserve energy
             text: |
               Write $\Omega$ for the rate of turning. The wire's loss is the disk's gain.
@@ -670,7 +670,7 @@ lessons:
           - title: Solve for the rate of turning
             text: |
               The angles give $\sqrt{@{A}^2 - @{q}^2} = @{s}$ rad.
-              $$\Omega = @{sig(w, 3)} \times @{s} \approx @{sig(w * s, 2)}\ \text{rad/s}$$
+              $$\Omega = @{sig(w, 4)} \times @{s} \approx @{sig(w * s, 2)}\ \text{rad/s}$$
         takeaway: Keep an oscillator's constant angular frequency apart from the changing angular velocity of the body.
       - id: rod-with-a-spring
         title: A hanging rod helped by a spring

@@ -34,7 +34,7 @@ lessons:
         text: |
           A fixed pivot can push hard during an impact, so linear momentum is generally **not** conserved. That push has no lever arm about the pivot, so angular momentum about the pivot is.
 
-          Suppose that puck sticks 0.5 m from the hinge of a resting gate with $I = 1$ kg·m². The total inertia becomes $1 + 2(0.5)^2 = 1.5$ kg·m², so they turn at $3/1.5 = 2$ rad/s. Add an energy equation only if the collision is elastic.
+          Suppose a 2 kg puck at 3 m/s hits a resting gate squarely and sticks 0.5 m from the hinge, about which the gate has $I = 1$ kg·m². The total inertia becomes $1 + 2(0.5)^2 = 1.5$ kg·m², so they turn at $3/1.5 = 2$ rad/s. Add an energy equation only if the collision is elastic.
     problems:
       - id: angular-momentum-of-a-particle
         title: Angular momentum from components
@@ -481,7 +481,7 @@ lessons:
               $$\frac{\omega}{\omega_0} = @{frac(B)} \div @{frac(1 + B)} = @{frac(s)}$$
           - title: Total the energy of the rolling wheel
             text: |
-              Spin and translation together make $\tfrac12(I + MR^2)\omega^2$. The last step turns that into $\tfrac12 I\omega_0\omega$, so
+              Spin and translation together make $\tfrac12(I + MR^2)\omega^2$. Since $(I + MR^2)\omega = I\omega_0$, that equals $\tfrac12 I\omega_0\omega$, so
               $$K = K_0\,\frac{\omega}{\omega_0} = @{frac(s)}K_0$$
         takeaway: The final rolling state follows from impulse alone, so it does not depend on how rough the floor is.
       - id: skid-length-of-a-ball
@@ -616,7 +616,7 @@ lessons:
           - title: Identify the source of the gain
             text: |
               In that descent gravity does 2 J of work while drag does $-1$ J. The net work is positive.
-        takeaway: Taking energy from a circular orbit lowers it and makes the satellite move faster.
+        takeaway: Slowly draining energy from a circular orbit lowers it and makes the satellite move faster.
       - id: energy-to-reach-orbit
         title: From the ground to a circular orbit
         skill: 6

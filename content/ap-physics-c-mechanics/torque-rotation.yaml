@@ -168,7 +168,7 @@ lessons:
               $$\theta = \frac{@{n * (n - 1)}}{@{n^2}} = @{frac(n - 1, n)}\ \text{rad}$$
         takeaway: Tangential acceleration follows the angular acceleration, while centripetal acceleration follows the square of the angular speed.
       - id: fan-slowed-by-drag
-        title: Revolutions of a coasting rotor
+        title: The angle turned by a coasting rotor
         skill: 1
         kind: chain
         variants:

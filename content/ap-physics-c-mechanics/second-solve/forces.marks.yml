@@ -1,0 +1,24 @@
+agreed:
+  - springs-end-to-end.2
+  - middle-of-three-blocks.2
+  - tension-in-a-heavy-rope.1
+  - block-riding-a-wedge.1
+  - growing-push-with-friction.1
+  - movable-pulley.2
+  - least-pull-at-any-angle.1
+  - rank-fields-of-a-planet.1
+  - core-inside-a-shell.1
+  - tapered-rod-center.3
+  - plate-with-a-hole.2
+  - fin-under-a-curve.1
+  - inside-a-thick-shell.2
+  - pull-of-a-rod.1
+  - acceleration-below-terminal.1
+  - drag-constant-from-a-graph.1
+  - tension-partway-round.2
+  - rise-time-with-drag.1
+  - banked-turn-with-friction.2
+  - coasting-against-square-drag.1
+  - binary-star-period.2
+disagreed: []
+flagged: []

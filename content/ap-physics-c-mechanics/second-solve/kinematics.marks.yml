@@ -1,0 +1,21 @@
+agreed:
+  - acceleration-at-turnaround.1
+  - ramping-acceleration.2
+  - when-speeding-up.1
+  - distance-with-reversal.1
+  - fading-acceleration.1
+  - velocity-given-by-position.3
+  - rank-tangent-slopes.1
+  - slope-of-a-tangent.3
+  - average-under-a-sagging-curve.1
+  - parabolic-velocity-arch.1
+  - position-against-time-cubed.1
+  - falling-acceleration-line.3
+  - magnitude-of-a-combination.1
+  - moving-parallel-to-an-axis.3
+  - bead-on-a-parabola.1
+  - wind-from-two-rides.1
+  - landing-on-a-slope.1
+  - closest-approach.1
+disagreed: []
+flagged: []

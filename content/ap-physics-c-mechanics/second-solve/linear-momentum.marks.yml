@@ -1,0 +1,21 @@
+agreed:
+  - force-from-momentum-vector.1
+  - decaying-push.1
+  - sand-on-a-belt.2
+  - peak-of-a-sine-pulse.3
+  - work-from-a-timed-force.3
+  - chain-falling-on-a-scale.2
+  - two-blocks-and-a-spring.1
+  - glancing-pucks.3
+  - equal-masses-off-center.1
+  - burst-at-the-peak.2
+  - jump-with-relative-speed.3
+  - sticking-at-an-angle.2
+  - energy-shares-in-four-hits.1
+  - loss-from-velocity-graph.2
+  - pellet-through-a-pendulum.2
+  - slide-stick-compress.3
+  - climbing-a-free-ramp.1
+  - dart-for-a-full-circle.2
+disagreed: []
+flagged: []

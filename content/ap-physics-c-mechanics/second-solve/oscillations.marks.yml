@@ -1,0 +1,21 @@
+agreed:
+  - period-from-an-equation.3
+  - rank-spring-arrangements.1
+  - spring-cut-in-two.1
+  - tunnel-through-a-moon.1
+  - small-oscillations-in-a-well.3
+  - rolling-on-a-spring.2
+  - peak-acceleration-from-velocity.3
+  - rider-on-an-oscillating-slab.1
+  - phase-from-starting-state.3
+  - first-time-energies-split.3
+  - amplitude-from-two-snapshots.2
+  - part-of-the-load-drops.1
+  - four-changes-to-pendulums.1
+  - hoop-on-a-nail.1
+  - inertia-by-timing.1
+  - twisting-disk-speed.2
+  - rod-with-a-spring.1
+  - pivot-for-the-quickest-swing.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - angular-momentum-of-a-particle.2
+  - reversing-a-flywheel.2
+  - torque-arch-over-angle.3
+  - unwinding-chain-on-a-drum.2
+  - clay-on-a-turntable-rim.3
+  - puck-stopped-by-a-rod.2
+  - rotational-share-of-energy.1
+  - falling-yo-yo.1
+  - steepest-slope-for-rolling.3
+  - roller-pulled-from-the-top.2
+  - spinning-wheel-set-down.1
+  - skid-length-of-a-ball.3
+  - escape-from-a-scaled-planet.2
+  - orbit-decay.1
+  - energy-to-reach-orbit.1
+  - two-spheres-fall-together.2
+  - speed-at-closest-approach.2
+  - far-point-after-a-burn.2
+disagreed: []
+flagged: []

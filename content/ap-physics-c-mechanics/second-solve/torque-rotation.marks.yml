@@ -1,0 +1,22 @@
+agreed:
+  - torque-directions.1
+  - angle-before-reversing.1
+  - torque-about-a-shifted-pivot.3
+  - when-accelerations-match.3
+  - fan-slowed-by-drag.3
+  - friction-torque-on-a-disk.1
+  - four-axes-of-a-hoop.1
+  - mass-from-an-inertia-graph.2
+  - disk-denser-at-the-rim.1
+  - rod-with-a-disk.1
+  - inertia-with-a-hole.1
+  - tapered-rod-about-heavy-end.1
+  - tensions-across-a-heavy-pulley.1
+  - ladder-held-by-a-rope.3
+  - hinge-force-on-a-boom.3
+  - slide-or-tip.1
+  - rough-table-heavy-pulley.3
+  - stepped-pulley.3
+  - pivot-force-at-release.2
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - work-between-two-points.2
+  - bead-on-a-quarter-circle.1
+  - greatest-speed-under-a-fading-force.3
+  - stiffening-bumper.2
+  - hauling-a-chain.2
+  - work-around-a-loop.2
+  - four-places-on-a-curve.1
+  - energy-from-a-force-law.3
+  - lowest-energy-from-force-graph.1
+  - turning-point-on-a-graph.3
+  - energy-to-separate.1
+  - escape-over-a-hill.1
+  - speed-from-a-power-graph.1
+  - power-of-a-hoist.2
+  - floor-that-roughens.1
+  - drop-against-spring-and-friction.3
+  - full-power-below-top-speed.1
+  - leaving-a-dome.3
+disagreed: []
+flagged: []
