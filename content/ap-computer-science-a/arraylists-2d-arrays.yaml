@@ -305,7 +305,7 @@ lessons:
 
           The other is to go **backward**, so that the only elements that move are ones already checked.
 
-          Do not add or remove inside an enhanced for loop over the same list. When the loop next tries to fetch an element, it throws a `ConcurrentModificationException`.
+          Do not add or remove inside an enhanced for loop over the same list. If the loop goes on to fetch another element, it throws a `ConcurrentModificationException`. A removal near the end can instead make it stop early with no warning.
     problems:
       - id: list-that-feeds-itself
         title: Appending during a traversal
@@ -493,7 +493,7 @@ lessons:
         skill: 3
         kind: chain
         prompt: |
-          This code should put one 0 just **before** each negative value in `a`, so that `[-3, -5, 4]` becomes `[0, -3, 0, -5, 4]`.
+          This code should put one 0 just **before** each negative value in the `ArrayList<Integer>` `a`, so that `[-3, -5, 4]` becomes `[0, -3, 0, -5, 4]`.
 
           ```java
           int k = 0;

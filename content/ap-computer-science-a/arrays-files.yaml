@@ -653,7 +653,7 @@ lessons:
           `next`, `nextInt` and `nextDouble` each **use up** one token, which ends at a space or a line break. `nextLine` uses up the rest of the line. `hasNext` only looks ahead. Reading when nothing is left throws an exception.
       - title: Split a line into fields
         text: |
-          `split` cuts a string at each delimiter and returns the pieces in an array. The delimiters themselves are dropped.
+          `split` cuts a string at each delimiter and returns the pieces in an array. The delimiters themselves are dropped, and a string without any gives one piece.
 
           ```java
           String line = "Red Sox:9:4";
@@ -889,7 +889,7 @@ lessons:
               No tokens remain, so the loop ends normally with $@{A[2]} + @{A[5]} = @{A[2] + A[5]}$.
         takeaway: Every call to `nextInt` uses up a token, so store the value if you need it twice.
       - id: partly-filled-array
-        title: A file that does not fill its array
+        title: The lowest value read from a file
         skill: 6
         kind: chain
         variants:

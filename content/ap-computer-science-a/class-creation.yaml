@@ -30,7 +30,7 @@ lessons:
           }
           ```
 
-          A new pet's `age` is 0. Writing a type before `name` would declare a temporary local variable and leave the instance variable unset.
+          A new pet's `age` is 0. Writing a type before `name` would declare a temporary local variable and leave the instance variable `null`. Joined to a string, that appears as the word null.
 
           If a parameter is an object that can change, store a **copy** of it. Otherwise the caller can still alter your private data.
       - title: Programs affect people
@@ -123,7 +123,7 @@ lessons:
               Only tests of new conditions, such as very short stays and stays past midnight, can expose that kind of assumption.
         takeaway: Reliability comes from the variety of the conditions tested more than from the number of tests.
       - id: constructor-line-order
-        title: A constructor that computes too soon
+        title: The amount due on a new bill
         skill: 2
         variants:
           - {p: 6, n: 4, f: 3}
@@ -787,7 +787,7 @@ lessons:
         skill: 5
         variants:
           - {s: 10, n: 3}
-          - {s: 7, n: 5}
+          - {s: 8, n: 5}
         prompt: |
           A `Font` has the instance variable `size`, which is currently @{s}, and this method.
 

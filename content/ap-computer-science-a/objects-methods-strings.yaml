@@ -538,7 +538,7 @@ lessons:
           - title: Make the last two calls
             text: |
               `b.length()` prints `0`. `c.length()` has no object to act on, so it throws a `NullPointerException`.
-        takeaway: A call fails only if the variable before the dot is `null` at that moment.
+        takeaway: To spot a call on `null`, check what the variable before the dot holds at that moment.
       - id: returned-object-ignored
         title: A method that returns a new object
         skill: 4
@@ -883,7 +883,7 @@ lessons:
               An end index is excluded, so `k` itself is the right place to stop. `s.substring(0, k)` is `"@{L}"`.
         takeaway: To cut around index k, end one piece at k and start the other just after it.
       - id: remove-a-missing-piece
-        title: Cutting out text that may not be there
+        title: The text that follows a search
         skill: 6
         kind: chain
         variants:

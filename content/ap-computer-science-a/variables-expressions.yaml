@@ -602,7 +602,7 @@ lessons:
   - id: casting-and-limits
     title: Casting and the Limits of Numbers
     cards:
-      - title: A cast grabs the nearest value
+      - title: A cast converts the value right after it
         text: |
           `(int)` cuts off the fractional part, which moves a number **toward zero**. So `(int) 6.9` is `6` and `(int) -6.9` is `-6`. `(double)` turns `6` into `6.0`.
 

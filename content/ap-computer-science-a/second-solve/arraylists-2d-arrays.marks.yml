@@ -1,0 +1,24 @@
+agreed:
+  - parse-then-combine.2
+  - insert-replace-remove.1
+  - boxing-that-compiles.1
+  - remove-by-index.1
+  - calls-as-arguments.2
+  - wrapper-taken-from-a-list.1
+  - list-that-feeds-itself.3
+  - add-inside-enhanced-for.1
+  - forward-removal-skips.2
+  - header-for-safe-removal.1
+  - insert-before-each-match.1
+  - collapse-repeats-bug.1
+  - corner-of-a-new-grid.2
+  - order-of-a-traversal.1
+  - row-assigned-to-a-row.2
+  - total-never-reset.2
+  - wrong-length-as-a-bound.1
+  - wrong-length-as-a-bound.2
+  - wrong-length-as-a-bound.3
+  - mirror-without-a-temporary.2
+  - quarter-turn.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - fresh-array-contents.2
+  - two-names-then-a-new-array.1
+  - loop-variable-is-a-copy.1
+  - differences-in-place.2
+  - objects-in-an-enhanced-for.1
+  - guard-in-the-wrong-place.2
+  - position-of-the-best.2
+  - assemble-a-rotation.1
+  - shift-from-the-wrong-end.1
+  - flag-over-neighbors.1
+  - flag-over-neighbors.2
+  - flag-over-neighbors.3
+  - bounds-for-a-reversal.1
+  - bounds-for-a-reversal.2
+  - no-later-copy.1
+  - what-the-records-can-answer.1
+  - complaints-through-an-app.1
+  - publishing-clinic-visits.1
+  - split-twice.2
+  - tokens-are-not-lines.1
+  - two-reads-in-one-pass.2
+  - partly-filled-array.2
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - members-of-a-locker.1
+  - code-without-a-license.1
+  - tests-for-a-parking-meter.1
+  - constructor-line-order.1
+  - redeclared-in-constructor.2
+  - mutator-that-breaks-a-promise.2
+  - constructor-keeps-a-copy.1
+  - fare-card-calls.2
+  - cash-out-method.1
+  - three-kinds-of-argument.2
+  - parameter-pointed-elsewhere.1
+  - call-inside-a-condition.2
+  - pour-into-itself.1
+  - shared-and-separate-totals.2
+  - parameter-hides-a-field.2
+  - name-out-of-scope.1
+  - body-of-a-static-method.1
+  - record-shared-by-all.2
+  - passing-this-along.1
+disagreed: []
+flagged: []

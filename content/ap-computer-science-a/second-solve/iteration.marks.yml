@@ -1,0 +1,22 @@
+agreed:
+  - closing-gap.2
+  - unpack-a-for-loop.1
+  - header-for-an-early-update.2
+  - true-after-the-loop.1
+  - start-that-never-ends.2
+  - largest-power-that-fits.1
+  - rebuild-from-digits.2
+  - front-and-back.2
+  - start-for-an-extreme.1
+  - start-for-an-extreme.2
+  - last-window.1
+  - remove-until-gone.1
+  - longest-streak-bug.1
+  - four-inner-headers.1
+  - shrinking-groups.2
+  - header-for-a-pattern.1
+  - doubling-inner-loop.1
+  - counter-not-reset.2
+  - matching-letter-pairs.2
+disagreed: []
+flagged: []

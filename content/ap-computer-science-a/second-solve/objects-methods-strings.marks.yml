@@ -1,0 +1,22 @@
+agreed:
+  - nested-math-calls.2
+  - call-within-the-contract.1
+  - largest-random-value.1
+  - random-across-zero.1
+  - which-overload-runs.3
+  - formula-with-abs.1
+  - formula-with-abs.2
+  - constructor-that-fits.1
+  - three-names-two-jars.2
+  - valid-instance-call.1
+  - where-null-strikes.1
+  - returned-object-ignored.1
+  - linked-partners.1
+  - plus-signs-and-text.2
+  - compare-to-order.1
+  - search-the-remainder.1
+  - unchanged-by-a-call.1
+  - swap-around-a-dash.2
+  - remove-a-missing-piece.1
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - search-from-the-end.3
+  - elements-examined.2
+  - gives-up-too-soon.1
+  - worst-case-halving.2
+  - search-down-the-columns.1
+  - binary-search-on-unsorted-data.2
+  - selection-after-two-passes.1
+  - insertion-after-three-passes.1
+  - swaps-that-are-needed.1
+  - which-sort-was-running.1
+  - which-sort-was-running.2
+  - which-sort-was-running.3
+  - most-shifts.2
+  - scan-stops-short.1
+  - subtract-the-next-call.1
+  - order-of-merges.2
+  - comparisons-in-the-last-merge.2
+  - recursive-string-pairs.1
+  - print-between-two-calls.2
+  - what-the-halves-compute.1
+  - what-the-halves-compute.2
+disagreed: []
+flagged: []

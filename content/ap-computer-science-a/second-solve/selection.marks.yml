@@ -1,0 +1,28 @@
+agreed:
+  - comparing-two-booleans.1
+  - three-decisions-in-a-row.2
+  - body-without-braces.3
+  - exactly-one-holds.1
+  - if-else-as-one-comparison.1
+  - if-else-as-one-comparison.2
+  - if-else-as-one-comparison.3
+  - two-conditional-swaps.1
+  - two-conditional-swaps.2
+  - four-calls-four-paths.1
+  - every-branch-reachable.1
+  - whose-else.1
+  - whose-else.2
+  - rule-without-parentheses.1
+  - calls-that-are-skipped.2
+  - cheapest-of-three.2
+  - negate-a-condition.2
+  - same-object-or-same-text.2
+  - safe-blank-test.1
+  - simplify-with-a-table.1
+  - simplify-with-a-table.2
+  - simplify-with-a-table.3
+  - comparison-that-crashes.1
+  - nested-method-as-one-line.1
+  - nested-method-as-one-line.2
+disagreed: []
+flagged: []

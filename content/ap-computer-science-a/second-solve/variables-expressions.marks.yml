@@ -1,0 +1,26 @@
+agreed:
+  - types-for-a-parcel.1
+  - second-line-of-output.1
+  - literal-for-a-path.2
+  - declaration-that-compiles.1
+  - test-that-exposes-the-bug.3
+  - what-kind-of-failure.1
+  - what-kind-of-failure.2
+  - what-kind-of-failure.3
+  - five-operators.1
+  - making-change.1
+  - compound-updates.3
+  - mixed-divisions.1
+  - drop-the-tens-digit.2
+  - add-divide-multiply.1
+  - add-divide-multiply.2
+  - add-divide-multiply.3
+  - where-the-cast-sits.2
+  - cast-one-operand.1
+  - past-the-largest-int.2
+  - round-a-negative.1
+  - missing-cent.1
+  - exact-average.1
+  - exact-average.2
+disagreed: []
+flagged: []
