@@ -521,7 +521,7 @@ lessons:
           - title: Bound the other two from below
             text: |
               Both $@{c} + \sin x$ and $1 + e^{-@{c}x}$ are at least 1. So those functions are at least $1/x$ and $1/\sqrt{x + 1}$, whose integrals diverge.
-        takeaway: A decaying or oscillating term that is merely added on cannot rescue a divergent tail.
+        takeaway: A factor that stays above a positive constant cannot rescue a divergent tail, even if part of it decays or oscillates.
       - id: exponent-under-cosine-gap
         title: A numerator that vanishes at zero
         skill: 5

@@ -78,7 +78,7 @@ lessons:
         let:
           k: 20000 * W / a^2
         prompt: |
-          A spring obeys Hooke's law and has a natural length of @{L} cm. Stretching it from that length to @{L + a} cm takes @{W} J. How much **more** work does it take to stretch it from @{L + a} cm to @{L + b} cm?
+          A spring obeys Hooke's law and has a natural length of @{L} cm. Stretching it from that length to @{L + a} cm takes @{W} J. How much work does it then take to stretch it farther, from @{L + a} cm to @{L + b} cm?
         number:
           answer: W * (b^2 - a^2) / a^2
           unit: J

@@ -1,0 +1,20 @@
+agreed:
+  - what-integral-test-gives.2
+  - pick-the-benchmark.1
+  - terms-from-tail-integral.1
+  - log-over-power-comparison.1
+  - exponent-on-logarithms.3
+  - classify-by-degrees.1
+  - classify-by-degrees.2
+  - classify-by-degrees.3
+  - rank-partial-sums.1
+  - alternating-terms-by-trial.3
+  - alternating-root-gaps.2
+  - what-conditional-implies.1
+  - root-of-whole-power.1
+  - ratio-of-long-product.3
+  - series-and-their-tests.1
+  - ratio-test-is-silent.2
+  - largest-convergent-base.2
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - reflector-on-wheel.2
+  - bend-of-ellipse.1
+  - slope-where-path-stops.2
+  - concavity-moving-left.1
+  - tangent-through-origin.2
+  - area-under-parametric-arch.3
+  - unwinding-thread.3
+  - deriving-cycloid-length.1
+  - area-under-cycloid.2
+  - area-of-teardrop.3
+  - length-of-astroid.2
+  - slope-on-exponential-spiral.3
+  - area-of-limacon-half.1
+  - top-of-cardioid.1
+  - area-of-figure-eight.2
+  - overlap-of-unequal-circles.2
+disagreed: []
+flagged: []
