@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CourseMatch } from '../../catalogue/search';
 import { colors, worlds } from '../../config/theme';
+import { useAcknowledged } from '../../hooks/useAcknowledged';
 import { useActiveCourse } from '../../hooks/useActiveCourse';
 import { useOpenCourse } from '../../hooks/useOpenCourse';
 import { useAppSelector } from '../../hooks/useStore';
@@ -30,7 +31,8 @@ export const CourseRow = memo(function ListedCourse({
 }: CourseMatch): ReactElement {
   const navigation = useAppNavigation();
   const open = useOpenCourse();
-  const active = useActiveCourse() === course;
+  const [opening, choose] = useAcknowledged(() => open(course.id));
+  const active = useActiveCourse() === course || opening;
   const locked = !isEntitled(
     course,
     course.areas.map(it => it.id),
@@ -64,7 +66,7 @@ export const CourseRow = memo(function ListedCourse({
       onPress={() =>
         locked
           ? navigation.navigate('Unlock', { courseId: course.id })
-          : open(course.id)
+          : choose()
       }
       trailing={
         <View style={styles.state}>

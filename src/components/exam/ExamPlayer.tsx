@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { colors } from '../../config/theme';
+import { useAcknowledged } from '../../hooks/useAcknowledged';
 import { useAppDispatch } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
@@ -28,6 +29,18 @@ interface ExamPlayerProps {
   questions: Question[];
 }
 
+function SubmitButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [marking, submit] = useAcknowledged(() => dispatch(submitExam()));
+  return (
+    <SettledButton
+      title={t(marking ? 'exam.marking' : 'exam.submitExam')}
+      disabled={marking}
+      onPress={submit}
+    />
+  );
+}
+
 export function ExamPlayer({ exam, questions }: ExamPlayerProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -52,10 +65,6 @@ export function ExamPlayer({ exam, questions }: ExamPlayerProps): ReactElement {
     onPress: () => setSheet('submitTitle'),
   };
   const next = { title: t('exam.next'), onPress: () => setAt(at + 1) };
-  const confirm = {
-    title: t('exam.submitExam'),
-    onPress: () => dispatch(submitExam()),
-  };
 
   return (
     <>
@@ -118,10 +127,11 @@ export function ExamPlayer({ exam, questions }: ExamPlayerProps): ReactElement {
           onClose={close}
           actions={
             <>
-              <SettledButton
-                subject={sheet}
-                {...(sheet === 'navigator' ? submit : confirm)}
-              />
+              {sheet === 'navigator' ? (
+                <Button {...submit} />
+              ) : (
+                <SubmitButton />
+              )}
               <Button
                 tone="quiet"
                 title={t('player.keepGoing')}
