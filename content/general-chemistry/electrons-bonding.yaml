@@ -25,7 +25,7 @@ lessons:
         text: |
           The **first ionization energy** removes an atom's outermost electron. It generally rises across a period, peaks at the noble gas, and plunges when a new shell starts.
 
-          Periods 2 and 3 each have two small dips. Group 13 lies just below group 2, because a p electron is higher in energy than an s electron. Group 16 lies just below group 15, because its fourth p electron is repelled by a partner in the same orbital.
+          Periods 2 and 3 each have two small dips. Group 13 has a lower value than group 2, because a p electron is higher in energy than an s electron. Group 16 has a lower value than group 15, because its fourth p electron is repelled by a partner in the same orbital.
         figures:
           - alt: Ionization energy climbs from 520 kJ/mol at Li to 2,081 at Ne, with small dips at B and O.
             plot: |

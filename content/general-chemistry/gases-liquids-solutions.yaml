@@ -406,7 +406,7 @@ lessons:
           right: Gas, solid, liquid, with the liquid densest
           wrong:
             - text: Gas, liquid, solid, with the solid densest
-              why: That is the order for a melting line that leans to the right. This path is colder than the triple point, so it meets the solid first.
+              why: That order needs a path warmer than the triple point and a melting line that leans right. This path is colder, so it meets the solid first.
             - text: Gas, solid, liquid, with the solid densest
               why: Most solids are denser than their liquids, but squeezing can only turn a phase into a denser one.
             - text: Solid, liquid, gas, with the solid densest

@@ -88,7 +88,7 @@ lessons:
         title: Building a half-reaction
         skill: 2
         prompt: |
-          In acid, iodate, IO₃⁻, is reduced to I₂. Order the moves that balance this half-reaction so that each move's number follows from those before it.
+          In acid, iodate, IO₃⁻, is reduced to I₂. Order the moves that balance this half-reaction **without using oxidation numbers**, so that each move's number follows from those before it.
         order:
           - text: Put a 2 in front of IO₃⁻
             why: The two iodine atoms of I₂ fix this number with no other information.

@@ -1,0 +1,26 @@
+agreed:
+  - read-configurations.1
+  - rank-atomic-radii.1
+  - unpaired-in-metal-ion.1
+  - locate-from-ionization-graph.1
+  - locate-from-ionization-graph.2
+  - locate-from-ionization-graph.3
+  - rank-period-three.1
+  - formal-charges-in-ozone.1
+  - hybrids-in-one-molecule.1
+  - shared-pairs-in-ion.3
+  - choose-a-skeleton.1
+  - hybridization-change.1
+  - hybridization-change.2
+  - hybridization-change.3
+  - hybridization-change.4
+  - shape-of-species.1
+  - shape-of-species.2
+  - shape-of-species.3
+  - shape-of-species.4
+  - which-is-polar.1
+  - rank-angles-at-nitrogen.1
+  - dichloroethene-isomers.1
+  - flat-but-polar.1
+disagreed: []
+flagged: []

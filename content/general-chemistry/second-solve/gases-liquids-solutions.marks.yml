@@ -1,0 +1,23 @@
+agreed:
+  - rising-balloon.2
+  - pressure-of-diving-mix.2
+  - add-helium-to-oxygen.1
+  - add-helium-to-oxygen.2
+  - add-helium-to-oxygen.3
+  - gas-drawn-from-cylinder.1
+  - absorb-carbon-dioxide.2
+  - forces-in-three-liquids.1
+  - rank-hydride-boiling.1
+  - path-on-co2-diagram.1
+  - path-on-co2-diagram.2
+  - path-on-co2-diagram.3
+  - path-on-co2-diagram.4
+  - hydrogen-halide-trend.1
+  - compress-cold-vapor.1
+  - dissolved-gas-from-mixture.2
+  - freezing-point-of-solution.3
+  - rank-freezing-points.1
+  - soda-goes-flat.3
+  - molar-mass-from-boiling.2
+disagreed: []
+flagged: []

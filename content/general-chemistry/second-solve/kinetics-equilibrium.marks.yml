@@ -1,0 +1,19 @@
+agreed:
+  - orders-from-factors.1
+  - first-order-remaining.3
+  - order-by-logarithms.1
+  - predict-fourth-trial.1
+  - shelf-life.3
+  - law-from-slow-first-step.1
+  - activation-energy-from-two-constants.3
+  - which-speeds-up-more.1
+  - curing-time.2
+  - half-order-mechanism.1
+  - four-disturbances.1
+  - isomers-after-addition.2
+  - ice-with-quadratic.1
+  - argon-added.1
+  - argon-added.2
+  - drive-an-esterification.3
+disagreed: []
+flagged: []

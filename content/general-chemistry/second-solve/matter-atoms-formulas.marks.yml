@@ -1,0 +1,23 @@
+agreed:
+  - classify-four-samples.1
+  - density-by-displacement.1
+  - classify-from-tests.1
+  - classify-from-tests.2
+  - classify-from-tests.3
+  - foil-thickness.1
+  - density-bottle.2
+  - particles-in-ion.2
+  - spot-the-isotopes.1
+  - average-of-three-isotopes.1
+  - mass-of-other-isotope.1
+  - ion-from-particle-total.2
+  - correctly-named.1
+  - atoms-in-formula-unit.3
+  - copper-compounds.1
+  - rank-metal-charges.1
+  - formula-from-two-others.1
+  - formula-from-two-others.2
+  - formula-from-two-others.3
+  - formula-from-two-others.4
+disagreed: []
+flagged: []
