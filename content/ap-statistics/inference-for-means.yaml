@@ -560,9 +560,9 @@ lessons:
         text: |
           To test $H_0\colon \mu_1 = \mu_2$, use
           $$t = \frac{\bar{x}_1 - \bar{x}_2}{\text{SE}}$$
-          A gap of 5 with an SE of 2 gives $t = 2.5$. With 62 df, a gap this large in the stated direction would occur with probability 0.008 if the means were equal. That is the one-sided p-value.
+          A gap of 5 with an SE of 2 gives $t = 2.5$. With 62 df, a gap at least this large in the stated direction would occur with probability 0.008 if the means were equal. That is the one-sided p-value.
 
-          A small p-value shows that a difference is real, not that it is large. It shows cause only if the groups were randomly assigned.
+          A small p-value is evidence that a difference exists, not that it is large. It supports a claim of cause only if the groups were randomly assigned.
     problems:
       - id: rank-the-evidence
         title: Ranking four comparisons
@@ -638,14 +638,14 @@ lessons:
         skill: 6
         kind: chain
         prompt: |
-          A large college takes independent random samples of 80 students who chose morning sections of a course and 80 who chose evening sections. The morning sample's mean on the common final exam is 4.2 points higher. A two-sample t test of whether the morning mean is higher gives $t = 2.41$ and a p-value of 0.009. Which conclusion is justified at $\alpha = 0.01$?
+          A large college takes independent random samples of 80 students who chose morning sections of a course and 80 who chose evening sections. The morning sample's mean on the common final exam is 4.2 points higher. A two-sample t test of whether the morning mean is higher gives $t = 2.41$ and a p-value of 0.009. For which claim is there convincing evidence at $\alpha = 0.01$?
         choice:
           right: The mean for all morning students is higher than for all evening students
           wrong:
             - text: Moving the evening students to morning sections would raise their mean score
               why: Students chose their sections. Evening students may differ in other ways, such as holding day jobs.
             - text: The mean for all morning students is higher by at least 4.2 points
-              why: The test rules out a gap of zero. The true gap could easily be smaller than the sample's 4.2.
+              why: The test gives evidence only that the gap is above zero. The true gap could easily be smaller than the sample's 4.2.
             - text: The probability that the two population means are equal is only 0.009
               why: The p-value assumes equal means and gives the chance of such data, not the other way around.
         steps:
@@ -658,7 +658,7 @@ lessons:
           - title: Set the scope from the design
             text: |
               Random sampling extends the result to all students in those sections. Nobody was assigned to a section, so it does not show that the time of day is the cause.
-        takeaway: Rejecting equal means shows that a gap exists, but not how large it is or what causes it.
+        takeaway: A significant test is convincing evidence that a gap exists, but it does not say how large the gap is or what causes it.
       - id: two-sample-decision
         title: Testing two kinds of mulch
         skill: 6

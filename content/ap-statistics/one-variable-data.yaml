@@ -611,7 +611,7 @@ lessons:
           - title: Turn the landmark into a share
             text: |
               About three quarters of a sample lies above its first quartile, so about 75% of K lasted beyond 40 hours. The plots give this share, but no count.
-        takeaway: Boxplots support comparisons of shares, centers and spreads, but never of counts.
+        takeaway: Boxplots compare shares, centers and spreads, but comparing counts also takes the sample sizes.
       - id: combined-percentile
         title: A percentile in a merged group
         skill: 6

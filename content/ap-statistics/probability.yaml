@@ -331,7 +331,7 @@ lessons:
               $$1 - \frac{@{close}}{@{n^2}} \approx @{fix(1 - close / n^2, 3)}$$
         takeaway: When an event has many cases, count its complement.
       - id: rank-events
-        title: Ranking four events at a food truck
+        title: Ranking five events at a food truck
         skill: 4
         prompt: |
           At a food truck, 60% of customers order fries, 45% order a drink and 30% order both. One customer is chosen at random. Order these events from least likely to most likely.

@@ -1,0 +1,34 @@
+agreed:
+  - hydrant-study.1
+  - name-the-sample.1
+  - name-the-sample.2
+  - name-the-sample.3
+  - name-the-sample.4
+  - answerable-question.1
+  - parameter-and-frame.1
+  - equal-chance-not-srs.1
+  - orchard-precision.1
+  - orchard-precision.2
+  - name-the-bias.1
+  - name-the-bias.2
+  - name-the-bias.3
+  - name-the-bias.4
+  - four-kinds-of-study.1
+  - fix-nonresponse.1
+  - which-confounder.1
+  - confounded-greenhouse.1
+  - size-biased-sample.1
+  - run-a-block-design.1
+  - tanks-and-treatments.1
+  - name-the-design.1
+  - name-the-design.2
+  - name-the-design.3
+  - name-the-design.4
+  - choose-the-blocks.1
+  - unblinded-rater.1
+  - scope-of-conclusion.1
+  - scope-of-conclusion.2
+  - scope-of-conclusion.3
+  - scope-of-conclusion.4
+disagreed: []
+flagged: []

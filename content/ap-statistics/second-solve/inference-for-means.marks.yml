@@ -1,0 +1,27 @@
+agreed:
+  - cargo-limit.1
+  - wells-condition.1
+  - wells-condition.2
+  - wells-condition.3
+  - interpret-sleep-interval.1
+  - build-t-interval.3
+  - spread-from-interval.3
+  - gap-between-means.2
+  - match-the-procedure.1
+  - one-sample-statistic.3
+  - three-intervals-one-test.1
+  - three-intervals-one-test.2
+  - three-intervals-one-test.3
+  - response-time-test.1
+  - response-time-test.2
+  - response-time-test.3
+  - paired-from-summary.1
+  - paired-from-data.3
+  - rank-the-evidence.1
+  - two-sample-interval.3
+  - conclusion-about-tutoring.1
+  - two-sample-decision.1
+  - overlapping-intervals.2
+  - test-from-interval.3
+disagreed: []
+flagged: []

@@ -1,0 +1,28 @@
+agreed:
+  - four-polling-methods.1
+  - helmet-margin.2
+  - failed-condition.1
+  - failed-condition.2
+  - failed-condition.3
+  - failed-condition.4
+  - shape-of-proportion.1
+  - shape-of-proportion.2
+  - shape-of-proportion.3
+  - interval-for-a-total.3
+  - misleading-poll.1
+  - plan-the-sample.3
+  - choose-hypotheses.1
+  - choose-hypotheses.2
+  - choose-hypotheses.3
+  - meaning-of-the-level.1
+  - z-for-a-claim.1
+  - size-from-interval.2
+  - new-level-new-size.3
+  - four-outcomes.1
+  - rank-power.1
+  - meaning-of-p-value.2
+  - simulated-p-value.3
+  - lower-both-risks.1
+  - one-sided-from-two.3
+disagreed: []
+flagged: []

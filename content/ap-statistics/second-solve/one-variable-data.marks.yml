@@ -1,0 +1,25 @@
+agreed:
+  - shelter-records.1
+  - missing-category.2
+  - repair-stemplot.1
+  - two-branches-bars.1
+  - quartile-from-histogram.1
+  - possible-centers.3
+  - nest-standard-deviation.2
+  - rank-dotplots.1
+  - whisker-end.2
+  - plumber-bills.3
+  - corrected-entry.2
+  - count-from-boxplot.2
+  - equivalent-score.2
+  - battery-boxplots.1
+  - combined-percentile.3
+  - best-swim-event.1
+  - best-swim-event.2
+  - best-swim-event.3
+  - rent-summaries.1
+  - rent-summaries.2
+  - rent-summaries.3
+  - third-z-score.2
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - four-frequencies.1
+  - digits-by-hand.3
+  - design-a-simulation.1
+  - segmented-renewals.1
+  - no-association-cell.3
+  - conditional-from-simulation.1
+  - dice-apart.1
+  - rank-events.1
+  - union-from-table.3
+  - overlap-limits.1
+  - two-envelopes.3
+  - exactly-one-fault.2
+  - matching-socks.3
+  - independent-or-exclusive.1
+  - independent-or-exclusive.2
+  - independent-or-exclusive.3
+  - second-sensor.2
+  - missing-branch.3
+  - given-exactly-one.1
+  - flagged-twice.2
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - cumulative-table.1
+  - plan-price.3
+  - interpret-sigma.1
+  - bags-standard-deviation.1
+  - two-missing-probabilities.1
+  - florist-stock.1
+  - exact-grafts.2
+  - which-is-binomial.1
+  - unusual-count.3
+  - recover-trials.1
+  - overbooked-shuttle.3
+  - rejected-cartons.2
+  - bolts-in-tolerance.2
+  - four-distributions.1
+  - reset-the-filler.1
+  - simulated-means.2
+  - jumbo-among-kept.2
+  - two-percentiles.3
+disagreed: []
+flagged: []

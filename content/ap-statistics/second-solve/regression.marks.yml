@@ -1,0 +1,25 @@
+agreed:
+  - match-correlations.1
+  - r-from-z-scores.1
+  - describe-the-plot.1
+  - rescaled-correlation.1
+  - remove-a-point.1
+  - remove-a-point.2
+  - remove-a-point.3
+  - two-clusters.1
+  - predict-price.3
+  - rank-residuals.1
+  - trust-a-prediction.1
+  - curved-residuals.1
+  - curved-residuals.2
+  - curved-residuals.3
+  - actual-from-residual-plot.3
+  - second-residual.3
+  - read-the-output.2
+  - r-from-r-squared.3
+  - meaning-of-r-squared.2
+  - meaning-of-slope.2
+  - line-from-summaries.1
+  - slope-from-sums.2
+disagreed: []
+flagged: []

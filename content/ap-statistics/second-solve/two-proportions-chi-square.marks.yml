@@ -1,0 +1,27 @@
+agreed:
+  - spread-of-difference.3
+  - read-four-intervals.1
+  - sizes-for-normality.2
+  - same-people-twice.1
+  - reminder-interval.2
+  - samples-reverse-order.3
+  - pooled-proportion.2
+  - match-the-test.1
+  - which-chi-square.1
+  - which-chi-square.2
+  - which-chi-square.3
+  - pooled-z.2
+  - ginger-trial.3
+  - z-from-chi-square.2
+  - expected-count.3
+  - rank-contributions.1
+  - small-cell.1
+  - small-cell.2
+  - small-cell.3
+  - bracket-the-p-value.1
+  - bracket-the-p-value.2
+  - bracket-the-p-value.3
+  - scaled-table.2
+  - three-coatings.1
+disagreed: []
+flagged: []
