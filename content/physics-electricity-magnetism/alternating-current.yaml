@@ -72,7 +72,7 @@ lessons:
           - title: Check with the peak power
             text: |
               The voltage peaks at the same instant, at @{fix(V * sqrt(2), 0)} V. The power then reaches @{commas(2 * P)} W, and it swings evenly between that and zero, averaging @{commas(P)} W.
-        takeaway: Power ratings and supply voltages use rms values, and a sine wave's peak is 1.41 times as large.
+        takeaway: Average power goes with the rms current and voltage, and a sine wave's peak is 1.41 times its rms value.
       - id: frequency-tripled
         title: Three parts at a higher frequency
         skill: 2

@@ -651,7 +651,7 @@ lessons:
         let:
           M: T / sind(th)
         prompt: |
-          A dipole held at @{th}° to a uniform field feels a torque of @{T} mN·m. How much work must you do to turn it slowly from there until its moment points directly against the field?
+          A dipole held with its moment at @{th}° to a uniform field feels a torque of @{T} mN·m. How much work must you do to turn it slowly from there until its moment points directly against the field?
         number:
           answer: M * (1 + cosd(th))
           decimals: 1

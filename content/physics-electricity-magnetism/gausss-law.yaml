@@ -369,7 +369,7 @@ lessons:
             - value: 8.99 * Q / R^2
               why: That scales the enclosed charge by the square of the radius, but volume goes with the cube.
             - value: '0'
-              why: The field is zero inside a conductor or a hollow shell. Here charge fills the interior.
+              why: The field is zero inside a conductor or an evenly charged spherical shell. Here charge fills the interior.
         verify: near(answer * r^2 / 8.99, integrate(f(s) = Q / (4 / 3 * pi * R^3) * 4 * pi * s^2, 0, r))
         steps:
           - title: Draw a Gaussian sphere through the point

@@ -622,7 +622,7 @@ lessons:
             - value: W
               why: That is the energy still in the inductor.
             - value: I^2 * R * t
-              why: That holds the current at its starting value, but it is decaying.
+              why: 'That holds the current at its starting value, but it is decaying@{near(I^2 * R * t, U) ? ". It is also the whole stored energy, some of which remains" : ""}.'
         verify: y = ode(f(s, z) = [-R * z[1] / L, R * z[1]^2], 0, [I, 0], t); near(answer, y[2], 1e-4)
         steps:
           - title: Find the current at the end of the interval

@@ -27,7 +27,7 @@ lessons:
         text: |
           No charge crosses a charging capacitor's gap, but the electric flux there grows. Maxwell counted this as a **displacement current**:
           $$I_d = \varepsilon_0\frac{d\Phi_E}{dt}$$
-          Since $\varepsilon_0\Phi_E$ is the charge on a plate, the total $I_d$ equals the current in the wires, $C\,dV/dt$. A 2 μF capacitor gaining 500 V each second has 1 mA.
+          With vacuum in the gap, $\varepsilon_0\Phi_E$ is the charge on a plate, so the total $I_d$ equals the current in the wires, $C\,dV/dt$. A 2 μF capacitor gaining 500 V each second has 1 mA.
 
           It is spread evenly over the plates' area, and makes a magnetic field just as a real current would.
         figures:

@@ -1,0 +1,19 @@
+agreed:
+  - charging-by-induction.1
+  - force-scaling.1
+  - electrons-transferred.1
+  - middle-bead-force.2
+  - attract-then-repel.2
+  - count-field-lines.3
+  - released-in-fan.1
+  - released-in-fan.2
+  - field-above-opposite-pair.2
+  - null-point.3
+  - hexagon-odd-charge.1
+  - dipole-torque.3
+  - hovering-droplet.2
+  - electron-stopping-distance.3
+  - work-to-flip-dipole.2
+  - ink-drop-deflection.1
+disagreed: []
+flagged: []

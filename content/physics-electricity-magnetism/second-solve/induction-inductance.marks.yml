@@ -1,0 +1,20 @@
+agreed:
+  - coil-in-rising-field.3
+  - rank-emf-from-flux.1
+  - loop-above-wire.1
+  - loop-above-wire.2
+  - loop-above-wire.3
+  - magnet-through-ring.1
+  - flip-coil.1
+  - wingtip-emf.1
+  - inductor-emf-from-graph.1
+  - real-coil-readings.1
+  - falling-rod.3
+  - spinning-rod.2
+  - magnet-current-for-energy.1
+  - relay-delay.2
+  - inductor-early-and-late.2
+  - energy-left-in-decay.1
+  - rate-of-storing.1
+disagreed: []
+flagged: []

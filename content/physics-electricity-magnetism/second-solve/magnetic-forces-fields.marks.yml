@@ -1,0 +1,20 @@
+agreed:
+  - force-directions.1
+  - force-components.2
+  - proton-orbit.1
+  - crossed-fields.1
+  - crossed-fields.2
+  - crossed-fields.3
+  - isotope-separation.2
+  - solenoid-current.2
+  - loop-field-derivation.1
+  - inside-thick-wire.1
+  - wire-in-tube.2
+  - two-semicircles.3
+  - jumper-cables.1
+  - coil-torque.1
+  - three-parallel-wires.3
+  - rod-held-on-ramp.1
+  - loop-beside-wire.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - observation-to-law.1
+  - displacement-current-from-field.2
+  - impossible-field.1
+  - impossible-field.2
+  - impossible-field.3
+  - impossible-field.4
+  - displacement-current-in-rc.3
+  - magnetic-field-in-gap.1
+  - magnetic-amplitude.2
+  - travel-directions.1
+  - magnetic-direction-on-map.1
+  - magnetic-direction-on-map.2
+  - magnetic-direction-on-map.3
+  - magnetic-force-in-wave.1
+  - magnetic-wave-formula.1
+  - power-through-window.3
+  - rank-light-forces.1
+  - field-from-beacon.3
+  - laser-lifts-foil.3
+  - solar-sail.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - midpoint-field-and-potential.1
+  - midpoint-field-and-potential.2
+  - potential-at-corner.3
+  - electron-gun.3
+  - proton-uphill.3
+  - bead-between-two-charges.3
+  - foil-capacitor.2
+  - rank-field-from-graph.1
+  - slanted-equipotentials.2
+  - level-gauge.1
+  - slab-in-gap.3
+  - flash-energy.1
+  - three-capacitor-network.2
+  - dielectric-isolated-or-connected.1
+  - dielectric-isolated-or-connected.2
+  - series-voltage-limit.1
+  - charge-sharing-loss.2
+disagreed: []
+flagged: []
