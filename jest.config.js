@@ -1,3 +1,6 @@
+// The stored fixture's days were counted in this zone.
+process.env.TZ = 'UTC';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',

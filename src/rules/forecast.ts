@@ -1,4 +1,4 @@
-import type { Day, ReviewItem } from '../types/records';
+import type { Day, ReviewCalendar, ReviewItem } from '../types/records';
 import { daysUntilDue } from './review';
 
 const FORECAST_DAYS = 14;
@@ -12,17 +12,48 @@ export interface Forecast {
   byDay: number[];
 }
 
-export function forecastReviews(items: ReviewItem[], today: Day): Forecast {
-  const byDay = new Array<number>(FORECAST_DAYS).fill(0);
-  let nextInDays: number | null = null;
-  for (const item of items) {
-    const days = Math.max(0, daysUntilDue(item, today));
-    if (days < FORECAST_DAYS) {
-      byDay[days]++;
-    }
-    if (days > 0 && days < (nextInDays ?? Infinity)) {
-      nextInDays = days;
+const slotOf = (item: ReviewItem): string =>
+  `${item.dueDate} ${item.intervalDays}`;
+
+export function recount(
+  calendar: ReviewCalendar,
+  removed: ReviewItem[],
+  added: ReviewItem[],
+): ReviewCalendar {
+  const next = { ...calendar };
+  for (const slot of added.map(slotOf)) {
+    next[slot] = (next[slot] ?? 0) + 1;
+  }
+  for (const slot of removed.map(slotOf)) {
+    if (next[slot] > 1) {
+      next[slot]--;
+    } else {
+      delete next[slot];
     }
   }
-  return { due: byDay[0], waiting: items.length - byDay[0], nextInDays, byDay };
+  return next;
+}
+
+export function forecastReviews(
+  calendar: ReviewCalendar,
+  today: Day,
+): Forecast {
+  const byDay = new Array<number>(FORECAST_DAYS).fill(0);
+  let nextInDays: number | null = null;
+  let waiting = 0;
+  for (const [slot, count] of Object.entries(calendar)) {
+    const [dueDate, interval] = slot.split(' ');
+    const days = Math.max(
+      0,
+      daysUntilDue({ dueDate, intervalDays: Number(interval) }, today),
+    );
+    if (days < FORECAST_DAYS) {
+      byDay[days] += count;
+    }
+    if (days > 0) {
+      waiting += count;
+      nextInDays = Math.min(days, nextInDays ?? days);
+    }
+  }
+  return { due: byDay[0], waiting, nextInDays, byDay };
 }

@@ -64,7 +64,10 @@ export function scheduleReview(
 }
 
 /** Zero or less when due. A date written under a wrong clock is due now. */
-export function daysUntilDue(item: ReviewItem, today: Day): number {
+export function daysUntilDue(
+  item: Pick<ReviewItem, 'dueDate' | 'intervalDays'>,
+  today: Day,
+): number {
   const days = daysBetween(today, item.dueDate);
   return days > item.intervalDays + CLOCK_SLACK_DAYS ? 0 : days;
 }

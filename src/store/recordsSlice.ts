@@ -9,6 +9,8 @@ const NEW_LEARNER: Records = {
   entitlement: { unlocked: false, orderId: null, unlockedAt: null },
   activeCourse: null,
   session: null,
+  runningExam: null,
+  reviewCalendar: {},
   dayLog: {},
   lessonProgress: {},
   areaMastery: {},

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Catalogue } from '../catalogue/catalogue';
 import { forecastReviews } from '../rules/forecast';
 import { DAILY_GOALS, emptyDay } from '../rules/rewards';
-import type { Day, DayLog } from '../types/records';
+import type { Day, DayLog, ExamSession } from '../types/records';
 import type { RootState } from './store';
 
 export const selectToday = (state: RootState): Day => state.status.today;
@@ -29,7 +29,7 @@ export const selectReviewItems = createSelector(
 );
 
 export const selectForecast = createSelector(
-  [selectReviewItems, selectToday],
+  [(state: RootState) => state.records.reviewCalendar, selectToday],
   forecastReviews,
 );
 
@@ -38,7 +38,5 @@ export const selectLearnedCount = createSelector(
   misses => Object.values(misses).filter(miss => miss.learnedOn).length,
 );
 
-export const selectRunningExam = createSelector(
-  [(state: RootState) => state.records.examSession],
-  exams => Object.values(exams).find(exam => exam.state === 'in_progress'),
-);
+export const selectRunningExam = (state: RootState): ExamSession | undefined =>
+  state.records.runningExam ?? undefined;

@@ -5,6 +5,7 @@ export type Phase = 'loading' | 'ready' | 'unreadable' | 'newerFormat';
 
 interface Status {
   phase: Phase;
+  hasHistory: boolean;
   today: Day;
   saveFailed: boolean;
   damagedRecords: number;
@@ -17,6 +18,7 @@ interface Status {
 
 const initialState: Status = {
   phase: 'loading',
+  hasHistory: false,
   today: '',
   saveFailed: false,
   damagedRecords: 0,
@@ -31,6 +33,9 @@ const slice = createSlice({
   reducers: {
     phaseReached(state, { payload }: PayloadAction<Phase>) {
       state.phase = payload;
+    },
+    historyArrived(state) {
+      state.hasHistory = true;
     },
     dayReached(state, { payload }: PayloadAction<Day>) {
       state.today = payload;
@@ -66,6 +71,7 @@ export const statusReducer = slice.reducer;
 
 export const {
   phaseReached,
+  historyArrived,
   dayReached,
   writeEnded,
   damageFound,

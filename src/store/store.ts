@@ -18,11 +18,8 @@ const reducer = combineReducers({
 
 interface Context extends Services {
   writer: Writer;
-  /**
-   * Home opens before the learner's history has loaded. Whatever starts a
-   * session or marks an exam waits for this, and goes on only if it is true.
-   */
-  historyLoaded: Promise<boolean>;
+  /** The load of the learner's history, once it has begun. */
+  history?: Promise<boolean>;
 }
 
 export type RootState = ReturnType<typeof reducer>;
@@ -41,7 +38,6 @@ export function createStore(services: Services): AppStore {
     writer: new Writer(services.openStorage, saved => {
       store.dispatch(writeEnded(saved));
     }),
-    historyLoaded: Promise.resolve(false),
   };
   const store = configureStore({
     reducer,

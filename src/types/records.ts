@@ -65,6 +65,9 @@ export interface ReviewItem {
   reps: number;
 }
 
+/** How many items have each `<dueDate> <intervalDays>`, so launch need not read them. */
+export type ReviewCalendar = Record<string, number>;
+
 /** A missed problem's history, which outlives its review item. */
 export interface Miss {
   missedAt: string;
@@ -135,6 +138,8 @@ export interface SingleRecords {
   entitlement: Entitlement;
   activeCourse: { courseId: string } | null;
   session: Session | null;
+  runningExam: ExamSession | null;
+  reviewCalendar: ReviewCalendar;
 }
 
 /** Keyed by date, lesson, area, problem, problem, form and achievement. */

@@ -1,6 +1,7 @@
 import { rightAnswer } from '../../src/components/solution/answerLines';
 import { createStore } from '../../src/store/store';
 import { launch } from '../../src/store/thunks/launch';
+import { loadHistory } from '../../src/store/thunks/load';
 import { retrySave } from '../../src/store/thunks/save';
 import { answerQuestion } from '../../src/store/thunks/sessions';
 
@@ -30,5 +31,6 @@ export async function launchStore(phone) {
     },
   };
   await app.run(launch());
+  await app.run(loadHistory());
   return app;
 }

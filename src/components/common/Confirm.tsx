@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { SettledButton } from './SettledButton';
 import { Sheet } from './Sheet';
 
-interface ConfirmProps {
+export interface ConfirmProps {
   title: string;
   hint: string;
   confirm: string;

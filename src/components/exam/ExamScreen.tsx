@@ -1,14 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useQuestions } from '../../hooks/useContent';
 import { useLatest } from '../../hooks/useLatest';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { selectRunningExam } from '../../store/selectors';
 import type { ExamSession } from '../../types/records';
-import { Confirm } from '../common/Confirm';
 import { Deferred } from '../common/Deferred';
 import { Header } from '../common/Header';
+import { LeaveGuard } from '../common/LeaveGuard';
 import { Screen } from '../common/Screen';
 import { Waiting } from '../common/Waiting';
 import { DueReport } from './DueReport';
@@ -35,22 +34,19 @@ const Paper = memo(function LoadedPaper({ exam }: PaperProps): ReactElement {
 export function ExamScreen(): ReactElement {
   const running = useAppSelector(selectRunningExam);
   const exam = useLatest(running);
-  const guard = useLeaveGuard(running !== undefined);
   return (
     <Screen>
       <Deferred meanwhile={<Waiting />}>
         {exam && <Paper exam={exam} />}
       </Deferred>
       {!running && <DueReport how="replace" />}
-      {guard.asking && running && (
-        <Confirm
+      {running && (
+        <LeaveGuard
           tone="primary"
           title={t('exam.leaveTitle')}
           hint={t('exam.leaveHint')}
           confirm={t('exam.leaveNow')}
           cancel={t('player.keepGoing')}
-          onConfirm={guard.leave}
-          onCancel={guard.stay}
         />
       )}
     </Screen>

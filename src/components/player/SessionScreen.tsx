@@ -1,6 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useLatest } from '../../hooks/useLatest';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -8,8 +7,8 @@ import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { closeSession } from '../../store/thunks/sessions';
 import type { Session } from '../../types/records';
-import { Confirm } from '../common/Confirm';
 import { Header } from '../common/Header';
+import { LeaveGuard } from '../common/LeaveGuard';
 import { Screen } from '../common/Screen';
 import { Waiting } from '../common/Waiting';
 import { SessionPlayer } from './SessionPlayer';
@@ -24,7 +23,6 @@ function OpenSession({ session }: OpenSessionProps): ReactElement {
   const { catalogue } = useServices();
   const [{ lessonId, queue }] = useState(session);
   const unfinished = session.queue.length > 0;
-  const guard = useLeaveGuard(unfinished);
 
   const content = useLoaded(
     useCallback(async () => {
@@ -57,17 +55,13 @@ function OpenSession({ session }: OpenSessionProps): ReactElement {
       ) : (
         <Waiting on={content} />
       )}
-      {guard.asking && (
-        <Confirm
+      {unfinished && (
+        <LeaveGuard
           title={t(`player.quit${kind}`)}
           hint={t(`player.quit${kind}Hint`)}
           confirm={t(`player.quit${kind}Now`)}
           cancel={t('player.keepGoing')}
-          onCancel={guard.stay}
-          onConfirm={() => {
-            dispatch(closeSession());
-            guard.leave();
-          }}
+          onLeave={() => dispatch(closeSession())}
         />
       )}
     </Screen>

@@ -2,18 +2,17 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AVATARS } from '../../config/avatars';
 import { colors } from '../../config/theme';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { LONGEST_NAME, nameFault } from '../../rules/profile';
 import { saveIdentity } from '../../store/thunks/profile';
 import { Button } from '../common/Button';
-import { Confirm } from '../common/Confirm';
 import { Dock } from '../common/Dock';
 import { Field } from '../common/Field';
 import { Header } from '../common/Header';
 import { layout } from '../common/layout';
+import { LeaveGuard } from '../common/LeaveGuard';
 import { Remark } from '../common/Remark';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
@@ -28,9 +27,8 @@ export function EditProfileScreen({
   const [name, setName] = useState(profile?.name ?? '');
   const [avatarId, setAvatarId] = useState(profile?.avatarId ?? AVATARS[0].id);
   const [saved, setSaved] = useState(false);
-  const guard = useLeaveGuard(
-    name.trim() !== profile?.name || avatarId !== profile.avatarId,
-  );
+  const changed =
+    name.trim() !== profile?.name || avatarId !== profile.avatarId;
   const fault = nameFault(name);
 
   useEffect(() => {
@@ -96,14 +94,12 @@ export function EditProfileScreen({
           </Section>
         </ScrollView>
       </Dock>
-      {guard.asking && (
-        <Confirm
+      {changed && (
+        <LeaveGuard
           title={t('profile.discardTitle')}
           hint={t('profile.discardHint')}
           confirm={t('profile.discard')}
           cancel={t('profile.keepEditing')}
-          onConfirm={guard.leave}
-          onCancel={guard.stay}
         />
       )}
     </Screen>

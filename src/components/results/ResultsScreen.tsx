@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../config/theme';
-import { useForecast } from '../../hooks/useForecast';
 import { useStartSession } from '../../hooks/useStartSession';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/routes';
 import { SESSION_SIZE } from '../../rules/reviewQueue';
+import { selectForecast } from '../../store/selectors';
 import { closeSession, startReview } from '../../store/thunks/sessions';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -20,7 +20,7 @@ import { ReviewChanges } from './ReviewChanges';
 
 function WhatIsLeft(): ReactElement | null {
   const start = useStartSession('replace');
-  const { due, nextInDays } = useForecast();
+  const { due, nextInDays } = useAppSelector(selectForecast);
   if (due === 0 && nextInDays === null) {
     return null;
   }

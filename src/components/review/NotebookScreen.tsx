@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { colors } from '../../config/theme';
-import { useForecast } from '../../hooks/useForecast';
 import { useLoaded } from '../../hooks/useLoaded';
 import { useNotebook } from '../../hooks/useNotebook';
 import { useServices } from '../../hooks/useServices';
 import { useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { courseIdOf, problemIdOf } from '../../rules/ids';
-import { selectLearnedCount } from '../../store/selectors';
+import { selectForecast, selectLearnedCount } from '../../store/selectors';
 import { DayChart } from '../common/DayChart';
 import { Deferred } from '../common/Deferred';
 import { Dock } from '../common/Dock';
@@ -27,8 +26,9 @@ import { ReviewButton } from './ReviewButton';
 function Notebook(): ReactElement {
   const titles = useLoaded(useServices().catalogue.titles);
   const { items, courses, areas, scope, setScope } = useNotebook();
-  const { due, waiting, byDay } = useForecast();
+  const { due, waiting, byDay } = useAppSelector(selectForecast);
   const learned = useAppSelector(selectLearnedCount);
+  const hasHistory = useAppSelector(state => state.status.hasHistory);
   const courseId = courseIdOf(scope);
 
   const summary = (
@@ -104,7 +104,7 @@ function Notebook(): ReactElement {
         contentContainerStyle={[layout.page, layout.list]}
         ListHeaderComponent={summary}
         ListEmptyComponent={
-          titles.value ? (
+          titles.value && hasHistory ? (
             <Message
               icon="notebook-check-outline"
               title={t('notebook.empty')}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
-import { useForecast } from '../../hooks/useForecast';
 import { useStartSession } from '../../hooks/useStartSession';
+import { useAppSelector } from '../../hooks/useStore';
 import { t } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { SESSION_SIZE } from '../../rules/reviewQueue';
+import { selectForecast } from '../../store/selectors';
 import { startReview } from '../../store/thunks/sessions';
 import { AppText } from '../common/AppText';
 import { layout } from '../common/layout';
@@ -15,7 +16,7 @@ import { Touchable } from '../common/Touchable';
 export function ReviewButton(): ReactElement {
   const navigation = useAppNavigation();
   const start = useStartSession();
-  const { due, nextInDays } = useForecast();
+  const { due, nextInDays } = useAppSelector(selectForecast);
   const color = due > 0 ? colors.ink : undefined;
   const note =
     (due > SESSION_SIZE && t('review.backlog', { size: SESSION_SIZE })) ||

@@ -67,7 +67,7 @@ async function play(script, fault, at) {
   purchase.onUnlock = keep =>
     onUnlock(receipt => keep(receipt).then(() => (run.finished = true)));
   run.app = await launchStore(phone);
-  await run.app.run(followDevice());
+  const stop = await run.app.run(followDevice());
 
   run.saved = run.app.records();
   const isDead = () => fault === 'kill' && run.writes > at;
@@ -85,6 +85,7 @@ async function play(script, fault, at) {
     }
   }
   await run.app.retry();
+  stop();
   phone.disk.before = () => {};
   return run;
 }

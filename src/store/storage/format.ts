@@ -30,10 +30,11 @@ export const isTable = (name: string): name is keyof TableRecords =>
   name in TABLES;
 
 /** A key is a record's name, and for a table's row `name:id`. */
-export const nameOf = (key: string): string => key.split(':', 1)[0];
+const nameOf = (key: string): string => key.split(':', 1)[0];
 
-export const isRecordKey = (key: string): boolean =>
-  nameOf(key) in SCHEMAS && isTable(nameOf(key)) === key.includes(':');
+export const isRowKey = (key: string): boolean => isTable(nameOf(key));
+
+export const SINGLE_KEYS = Object.keys(SCHEMAS).filter(name => !isTable(name));
 
 export function inChunks(keys: string[]): string[][] {
   return Array.from(
@@ -57,11 +58,14 @@ export function encode(changes: Changes): Entries {
   return entries;
 }
 
-export function decode(stored: Record<string, string | null>): {
+/** Adds what can be read to `records`. */
+export function decode(
+  stored: Record<string, string | null>,
+  records: Record<string, unknown> = {},
+): {
   records: Changes;
   damaged: Entries;
 } {
-  const records: Record<string, unknown> = {};
   const damaged: Entries = {};
   for (const [key, text] of Object.entries(stored)) {
     if (text === null || text === TOMBSTONE) {

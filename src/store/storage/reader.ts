@@ -5,51 +5,46 @@ import {
   FORMAT_KEY,
   FORMAT_VERSION,
   inChunks,
-  isRecordKey,
   RESET_KEY,
   TOMBSTONE,
 } from './format';
 import type { Writer } from './writer';
 
-/** The keys of the records to load, or null when a newer release wrote them. */
-export async function recordKeys(
+export async function storageState(
   storage: AsyncStorage,
-  writer: Writer,
-): Promise<string[] | null> {
-  const [keys, format] = await Promise.all([
-    storage.getAllKeys(),
-    storage.getItem(FORMAT_KEY),
-  ]);
-  if (Number(format) > FORMAT_VERSION) {
-    return null;
+): Promise<'newerFormat' | 'resetting' | 'current'> {
+  const marks = await storage.getMany([FORMAT_KEY, RESET_KEY]);
+  if (Number(marks[FORMAT_KEY]) > FORMAT_VERSION) {
+    return 'newerFormat';
   }
-  if (keys.includes(RESET_KEY)) {
-    writer.finishReset();
-    return ['entitlement'];
-  }
-  return keys.filter(isRecordKey);
+  return marks[RESET_KEY] ? 'resetting' : 'current';
 }
 
-/** A record that cannot be read moves to a key of its own, and the rest load. */
-export function readRecords(
+/**
+ * Reads a chunk at a time, which leaves room for taps. A record that cannot be
+ * read moves to a key of its own, and the rest load.
+ */
+export async function readRecords(
   storage: AsyncStorage,
   writer: Writer,
   keys: string[],
   now: Date,
 ): Promise<{ records: Changes; damaged: number }> {
-  return writer.inTurn(async () => {
-    const chunks = await Promise.all(
-      inChunks(keys).map(it => storage.getMany(it)),
-    );
-    const stored: Record<string, string | null> = Object.assign({}, ...chunks);
-    const { records, damaged } = decode(stored);
-    writer.sweep(keys.filter(key => stored[key] === TOMBSTONE));
-    for (const [key, text] of Object.entries(damaged)) {
-      writer.stage({
-        [`damaged:${now.toISOString()}:${key}`]: text,
-        [key]: TOMBSTONE,
-      });
-    }
-    return { records, damaged: Object.keys(damaged).length };
-  });
+  const result = { records: {}, damaged: 0 };
+  for (const chunk of inChunks(keys)) {
+    await writer.inTurn(async () => {
+      const stored = await storage.getMany(chunk);
+      writer.sweep(chunk.filter(key => stored[key] === TOMBSTONE));
+      for (const [key, text] of Object.entries(
+        decode(stored, result.records).damaged,
+      )) {
+        writer.stage({
+          [`damaged:${now.toISOString()}:${key}`]: text,
+          [key]: TOMBSTONE,
+        });
+        result.damaged++;
+      }
+    });
+  }
+  return result;
 }

@@ -15,6 +15,20 @@ const answer = z.discriminatedUnion('type', [
   z.object({ type: z.literal('number'), typed: z.string() }),
 ]);
 
+const examSession = z.object({
+  id,
+  formId: id,
+  questionIds: ids,
+  timeLimitMin: z.int().positive(),
+  seed: count,
+  startedAt: moment,
+  elapsedMs: count,
+  answers: z.record(id, z.object({ answer, at: moment, day })),
+  flagged: ids,
+  state: z.enum(['in_progress', 'submitted']),
+  areaScores: z.array(z.object({ areaId: id, correct: count, total: count })),
+});
+
 type Stored = SingleRecords & TableRecords;
 
 /** Storage format 1. */
@@ -88,18 +102,8 @@ export const SCHEMAS: { [Name in keyof Stored]: z.ZodType<Stored[Name]> } = {
     reviewed: z.boolean(),
     learnedOn: day.nullable(),
   }),
-  examSession: z.object({
-    id,
-    formId: id,
-    questionIds: ids,
-    timeLimitMin: z.int().positive(),
-    seed: count,
-    startedAt: moment,
-    elapsedMs: count,
-    answers: z.record(id, z.object({ answer, at: moment, day })),
-    flagged: ids,
-    state: z.enum(['in_progress', 'submitted']),
-    areaScores: z.array(z.object({ areaId: id, correct: count, total: count })),
-  }),
+  runningExam: examSession,
+  examSession,
+  reviewCalendar: z.record(z.string().regex(/^[\d-]{10} \d+$/), count),
   achievementUnlock: z.object({ achievementId: id, at: moment }),
 };

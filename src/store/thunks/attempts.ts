@@ -1,7 +1,13 @@
+import { recount } from '../../rules/forecast';
 import { areaIdOf, problemIdOf } from '../../rules/ids';
 import { withAttempt } from '../../rules/mastery';
 import { type Answered, trackAnswer } from '../../rules/misses';
-import type { Attempt, Changes, SessionResult } from '../../types/records';
+import type {
+  Attempt,
+  Changes,
+  ReviewItem,
+  SessionResult,
+} from '../../types/records';
 import type { Entries } from '../storage/format';
 import type { Thunk } from '../store';
 import { newId, save } from './save';
@@ -11,7 +17,7 @@ type Tables = Required<Pick<Changes, 'areaMastery' | 'reviewItem' | 'miss'>>;
 /** Records answers to different problems, all from one session or exam. */
 export const recordAttempts =
   (sittingId: string, answers: Answered[]): Thunk<SessionResult[]> =>
-  (dispatch, getState, { writer, random }) => {
+  (dispatch, getState, { catalogue, writer, random }) => {
     const { records } = getState();
     const changes: Tables = { areaMastery: {}, reviewItem: {}, miss: {} };
     const attempts: Entries = {};
@@ -53,6 +59,15 @@ export const recordAttempts =
     });
 
     writer.stage({}, attempts);
-    dispatch(save(changes));
+    const counted = (table: Tables['reviewItem']): ReviewItem[] =>
+      Object.keys(changes.reviewItem)
+        .flatMap(id => table[id] ?? [])
+        .filter(item => catalogue.has(item.questionId));
+    const reviewCalendar = recount(
+      records.reviewCalendar,
+      counted(records.reviewItem),
+      counted(changes.reviewItem),
+    );
+    dispatch(save({ ...changes, reviewCalendar }));
     return results;
   };

@@ -11,11 +11,11 @@ import { selectRunningExam, selectUnlocked } from '../selectors';
 import { reportDueChanged } from '../statusSlice';
 import type { Thunk } from '../store';
 import { recordAttempts } from './attempts';
+import { loadHistory } from './load';
 import { unlockAchievements } from './rewards';
 import { newId, save } from './save';
 
-const saveExam = (exam: ExamSession): Thunk =>
-  save({ examSession: { [exam.formId]: exam } });
+const saveExam = (runningExam: ExamSession): Thunk => save({ runningExam });
 
 /** Refused while another exam runs, or when any of its areas is locked. */
 export const startExam =
@@ -92,9 +92,9 @@ function answersGiven(exam: ExamSession, questions: Question[]): Answered[] {
 
 export const submitExam =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, { catalogue, historyLoaded }) => {
+  async (dispatch, getState, { catalogue }) => {
     const asked = selectRunningExam(getState());
-    if (!asked || !(await historyLoaded)) {
+    if (!asked || !(await dispatch(loadHistory()))) {
       return;
     }
     const questions = await catalogue.questions(asked.questionIds);
@@ -110,7 +110,17 @@ export const submitExam =
       .map(result => result.questionId);
     const areaScores = scoreByArea(questionIds, right);
     dispatch(
-      saveExam({ ...exam, questionIds, areaScores, state: 'submitted' }),
+      save({
+        runningExam: null,
+        examSession: {
+          [exam.formId]: {
+            ...exam,
+            questionIds,
+            areaScores,
+            state: 'submitted',
+          },
+        },
+      }),
     );
     dispatch(unlockAchievements({ exams: 1 }));
     dispatch(reportDueChanged(exam.formId));

@@ -1,47 +1,17 @@
-import { dayOf } from '../../rules/days';
 import type { Receipt, Unsubscribe } from '../../services/types';
-import { recordsChanged } from '../recordsSlice';
-import { damageFound, phaseReached } from '../statusSlice';
-import { nameOf, RECORDS_STORE } from '../storage/format';
-import { readRecords, recordKeys } from '../storage/reader';
+import { historyArrived, phaseReached } from '../statusSlice';
+import { RECORDS_STORE } from '../storage/format';
+import { storageState } from '../storage/reader';
 import type { Thunk } from '../store';
 import { keepExamTime } from './exams';
+import { load, loadForHome, loadHistory } from './load';
 import { syncReminder } from './reminder';
 import { settleDay } from './rewards';
 import { save } from './save';
 import { dropWithdrawnQuestions } from './sessions';
 
-const load =
-  (keys: string[]): Thunk<Promise<void>> =>
-  async (dispatch, _, { openStorage, writer, clock }) => {
-    const storage = openStorage(RECORDS_STORE);
-    const { records, damaged } = await readRecords(
-      storage,
-      writer,
-      keys,
-      clock.now(),
-    );
-    dispatch(recordsChanged(records));
-    dispatch(damageFound(damaged));
-  };
-
-/** Loads what Home shows, and resolves to the keys that are left. */
-const loadForHome =
-  (keys: string[]): Thunk<Promise<string[]>> =>
-  async (dispatch, getState, { clock }) => {
-    const today = `dayLog:${dayOf(clock.now())}`;
-    const first = keys.filter(
-      key =>
-        key === today ||
-        [key, 'reviewItem', 'examSession'].includes(nameOf(key)),
-    );
-    await dispatch(load(first));
-    const path = `lessonProgress:${getState().records.activeCourse?.courseId}.`;
-    const second = keys.filter(key => key.startsWith(path));
-    await dispatch(load(second));
-    const loaded = new Set([...first, ...second]);
-    return keys.filter(key => !loaded.has(key));
-  };
+/** Long enough for Home to be drawn first. */
+const HISTORY_DELAY_MS = 300;
 
 /** Resolves once the unlock is on disk, so that the store can then be told. */
 const keepUnlock =
@@ -57,44 +27,50 @@ const keepUnlock =
 export const launch =
   (): Thunk<Promise<void>> => async (dispatch, getState, context) => {
     dispatch(phaseReached('loading'));
+    context.history = undefined;
     try {
-      const keys = await recordKeys(
-        context.openStorage(RECORDS_STORE),
-        context.writer,
-      );
-      if (!keys) {
-        dispatch(phaseReached('newerFormat'));
+      const state = await storageState(context.openStorage(RECORDS_STORE));
+      if (state === 'newerFormat') {
+        dispatch(phaseReached(state));
         return;
       }
-      const history = dispatch(load(await dispatch(loadForHome(keys))));
-      context.historyLoaded = history.then(
-        () => true,
-        () => false,
-      );
+      if (state === 'resetting') {
+        context.writer.finishReset();
+        await dispatch(load(['entitlement']));
+        dispatch(historyArrived());
+      } else {
+        await dispatch(loadForHome());
+      }
       dispatch(settleDay());
       dispatch(dropWithdrawnQuestions());
       if (getState().records.session) {
-        await history;
+        await dispatch(loadHistory());
       }
       await dispatch(keepExamTime());
-      dispatch(phaseReached('ready'));
-      await history;
+      if (getState().status.phase === 'loading') {
+        dispatch(phaseReached('ready'));
+      }
     } catch {
       dispatch(phaseReached('unreadable'));
     }
   };
 
-/** Keeps a launched app in step with the clock and the store. */
+/** Loads a launched app's history, and keeps it in step with the clock and the store. */
 export const followDevice =
   (): Thunk<Unsubscribe> =>
   (dispatch, _, { clock, purchase }) => {
     purchase.onUnlock(receipt => dispatch(keepUnlock(receipt)));
     dispatch(syncReminder());
-    return clock.subscribe(cause => {
+    const timer = setTimeout(() => dispatch(loadHistory()), HISTORY_DELAY_MS);
+    const unsubscribe = clock.subscribe(cause => {
       dispatch(settleDay());
       dispatch(keepExamTime());
       if (cause === 'foreground') {
         dispatch(syncReminder());
       }
     });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
   };

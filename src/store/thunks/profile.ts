@@ -3,6 +3,7 @@ import { nameFault } from '../../rules/profile';
 import type { Profile } from '../../types/records';
 import { recordsCleared } from '../recordsSlice';
 import type { Thunk } from '../store';
+import { loadHistory } from './load';
 import { award, settleDay } from './rewards';
 import { save } from './save';
 
@@ -39,9 +40,9 @@ export const saveIdentity =
 /** A lower goal that today's XP already meets pays its gems now. */
 export const setDailyGoal =
   (dailyGoalXp: number): Thunk<Promise<void>> =>
-  async (dispatch, _, { historyLoaded }) => {
+  async dispatch => {
     dispatch(changeProfile({ dailyGoalXp }));
-    if (await historyLoaded) {
+    if (await dispatch(loadHistory())) {
       dispatch(settleDay());
       dispatch(award({ xp: 0, gems: 0 }));
     }
@@ -53,8 +54,8 @@ export const chooseCourse = (courseId: string): Thunk =>
 /** Clears everything but the unlock. Rejects if it could not begin. */
 export const resetProgress =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, { writer, reminders, historyLoaded }) => {
-    await historyLoaded;
+  async (dispatch, getState, { writer, reminders }) => {
+    await dispatch(loadHistory());
     await writer.beginReset(() => {
       dispatch(recordsCleared());
       // The reset drops pending writes, and the unlock may be one of them.

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { DRILLS } from '../../../test/support/content';
 import { createPhone, LEARNER, missesOf } from '../../../test/support/phone';
 import { launchStore } from '../../../test/support/store';
+import { selectForecast } from '../selectors';
 import { setDailyGoal } from './profile';
 import { closeSession, startLesson, startReview } from './sessions';
 
@@ -88,6 +89,7 @@ test('an item whose question has gone is skipped, and its record kept', async ()
     ]),
   );
   expect(await app.run(startReview())).toBe(false);
+  expect(selectForecast(app.store.getState()).due).toBe(0);
   expect(phone.stored('reviewItem:gone.a.b')).not.toBeNull();
 });
 
@@ -123,6 +125,7 @@ test('over any history, with restarts, the schedule agrees with a simple model a
             ? app.records().session.queue.map(id => id.replace(/\.\d$/, ''))
             : [];
           if (!lesson) {
+            expect(selectForecast(app.store.getState()).due).toBe(due().length);
             expect(due()).toEqual(expect.arrayContaining(asked));
             expect(new Set(asked).size).toBe(Math.min(20, due().length));
           }

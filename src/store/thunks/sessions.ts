@@ -19,6 +19,7 @@ import {
 } from '../selectors';
 import type { Thunk } from '../store';
 import { recordAttempts } from './attempts';
+import { loadHistory } from './load';
 import { award, countToday, settleDay, unlockAchievements } from './rewards';
 import { newId, save } from './save';
 
@@ -46,10 +47,10 @@ const openSession =
 /** Resolves to whether the lesson is open to the learner. */
 export const startLesson =
   (lessonId: string): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, { catalogue, historyLoaded }) => {
+  async (dispatch, getState, { catalogue }) => {
     const course = catalogue.course(lessonId);
     const area = catalogue.area(lessonId);
-    if (!course || !area || !(await historyLoaded)) {
+    if (!course || !area || !(await dispatch(loadHistory()))) {
       return false;
     }
     const { lessonProgress } = getState().records;
@@ -72,8 +73,8 @@ export const startLesson =
 /** Resolves to whether anything is due. */
 export const startReview =
   (): Thunk<Promise<boolean>> =>
-  async (dispatch, getState, { catalogue, historyLoaded }) => {
-    if (!(await historyLoaded)) {
+  async (dispatch, getState, { catalogue }) => {
+    if (!(await dispatch(loadHistory()))) {
       return false;
     }
     dispatch(settleDay());
