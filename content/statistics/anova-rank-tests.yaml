@@ -207,7 +207,7 @@ lessons:
             text: |
               Equal population means would make this about 1.
               $$F = \frac{@{MB}}{@{fix(MW, 2)}} \approx @{fix(F, 2)}$$
-              It is @{F > c ? "above" : "below"} @{c}, so there is @{F > c ? "convincing" : "not convincing"} evidence that the instructions affect the mean time.
+              It is @{F > c ? "above" : "below"} @{c}, so there is @{F > c ? "convincing" : "no convincing"} evidence that the instructions affect the mean time.
         takeaway: With equal groups, F is the group size times the variance of the means, over the mean of the variances.
   - id: comparisons-and-interactions
     title: Many Comparisons and Two Factors
@@ -499,7 +499,7 @@ lessons:
               The average rank is 5, so four traps would total about 20 if the kinds were alike.
         takeaway: Rank both samples together, average any tied ranks, and add up one group's share.
       - id: outlier-and-ranks
-        title: A correction to the largest value
+        title: A correction to one claim
         skill: 6
         prompt: |
           Insurance claims, in thousands of dollars, are 4, 9, 12 and 20 in region A, and 2, 3, 6 and 15 in region B. An analyst ranks all eight from the smallest. She then learns that the 12 should have been 120. What does the correction do to region A's rank sum?

@@ -439,7 +439,7 @@ lessons:
     cards:
       - title: What no association would look like
         text: |
-          Two categorical variables are **independent**, or not associated, if every row has the same percents across the columns. Under that null hypothesis, a cell expects
+          Two categorical variables are **independent**, or not associated, if in the population every row has the same percents across the columns. Under that null hypothesis, a cell expects
           $$E = \frac{\text{row total} \times \text{column total}}{\text{grand total}}$$
           If 30 of 120 people are left-handed, a row of 40 artists expects $40(30)/120 = 10$ left-handers. The expected counts keep the same row and column totals as the data, and each row of them is a multiple of every other row.
       - title: The test

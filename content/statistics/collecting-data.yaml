@@ -110,7 +110,7 @@ lessons:
               text: A parameter, since its value is known exactly
               why: A sample's mean is known exactly too. What matters is which group the number describes.
             - id: data
-              text: A statistic, since it was calculated from data
+              text: A statistic, since every mean found from data is one
               why: A parameter is also calculated from data, whenever the data cover the whole population.
         steps:
           - title: Find the group that the question is about

@@ -1,0 +1,21 @@
+agreed:
+  - fill-the-table.1
+  - what-f-shows.1
+  - rank-by-f.1
+  - work-back-from-f.1
+  - f-from-summaries.1
+  - level-for-each-pair.3
+  - cell-without-interaction.1
+  - pairs-that-survive.2
+  - read-the-effects.1
+  - read-the-effects.2
+  - read-the-effects.3
+  - read-the-effects.4
+  - planned-comparisons.2
+  - rank-sum-with-a-tie.3
+  - outlier-and-ranks.1
+  - sign-test-from-counts.2
+  - sign-test-from-differences.1
+  - exact-rank-sum.3
+disagreed: []
+flagged: []

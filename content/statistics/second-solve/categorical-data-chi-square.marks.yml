@@ -1,0 +1,20 @@
+agreed:
+  - rank-return-rates.1
+  - relative-risk.2
+  - two-repairers.1
+  - two-repairers.2
+  - two-repairers.3
+  - standardize-the-mix.3
+  - tipping-mix.3
+  - four-doors.1
+  - what-is-wrong-with-the-test.1
+  - enough-for-the-rarest.2
+  - snapdragon-ratio.3
+  - merge-the-tail.2
+  - expected-from-totals.3
+  - no-clear-association.1
+  - complete-the-expected-table.3
+  - two-by-two-test.2
+  - where-the-association-lies.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - numbers-that-measure.1
+  - four-numbers.2
+  - role-of-a-number.1
+  - role-of-a-number.2
+  - role-of-a-number.3
+  - mean-of-codes.1
+  - all-possible-samples.3
+  - four-train-surveys.1
+  - direction-of-bias.1
+  - direction-of-bias.2
+  - direction-of-bias.3
+  - direction-of-bias.4
+  - weight-the-strata.1
+  - step-and-cycle.1
+  - unequal-reply-rates.3
+  - roles-of-variables.1
+  - purpose-of-each-feature.1
+  - fair-assignment.1
+  - gap-without-effect.3
+  - worst-intersections.1
+disagreed: []
+flagged: []

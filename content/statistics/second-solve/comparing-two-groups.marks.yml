@@ -1,0 +1,21 @@
+agreed:
+  - which-is-paired.2
+  - t-from-differences.1
+  - two-repair-shops.3
+  - pairs-made-afterward.1
+  - paired-from-correlation.2
+  - welch-statistic.2
+  - negative-interval.1
+  - close-enough.1
+  - close-enough.2
+  - close-enough.3
+  - close-enough.4
+  - share-the-sample.2
+  - one-significant-one-not.3
+  - rank-effect-sizes.1
+  - two-subject-lines.1
+  - pooled-effect-size.2
+  - effect-behind-a-statistic.2
+  - visitors-for-significance.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - name-the-shape.1
+  - name-the-shape.2
+  - name-the-shape.3
+  - add-the-owner.3
+  - same-median-three-means.1
+  - wider-bins.1
+  - how-far-a-median-moves.2
+  - four-drying-times.3
+  - most-unusual-day.1
+  - spread-from-frequencies.2
+  - same-score-same-standing.3
+  - two-more-values.1
+  - width-of-the-middle.3
+  - three-bus-routes.1
+  - count-the-outliers.2
+  - late-from-two-depots.2
+  - outliers-that-hide.1
+disagreed: []
+flagged: []

@@ -1,0 +1,21 @@
+agreed:
+  - error-of-a-mean.2
+  - rank-four-polls.1
+  - what-is-captured.1
+  - how-many-more.2
+  - at-least-one-miss.1
+  - upper-limit-for-a-share.2
+  - charging-interval.1
+  - interval-from-five-values.3
+  - claim-a-majority.1
+  - claim-a-majority.2
+  - claim-a-majority.3
+  - claim-a-majority.4
+  - change-the-level.1
+  - possible-resample.1
+  - bootstrap-stages.1
+  - size-for-a-mean.3
+  - trim-the-tails.3
+  - size-with-a-known-range.2
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - match-the-alternative.1
+  - state-the-conclusion.1
+  - state-the-conclusion.2
+  - state-the-conclusion.3
+  - burden-of-proof.1
+  - one-failure.3
+  - what-significance-implies.1
+  - trial-conversions.3
+  - left-or-right.3
+  - five-ropes.3
+  - wrong-null-value.2
+  - fewest-to-reject.2
+  - name-the-outcome.1
+  - name-the-outcome.2
+  - name-the-outcome.3
+  - lose-power.1
+  - keep-the-power.1
+  - false-discoveries.3
+  - compute-the-power.1
+disagreed: []
+flagged: []
