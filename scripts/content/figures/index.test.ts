@@ -28,3 +28,9 @@ test('a figure too wide to read is refused', async () => {
   const loop = ['R 0,0 20,0', 'wire 20,0 20,1', 'wire 20,1 0,1', 'V 0,1 0,0'];
   await assert.rejects(drawFigure('circuit', loop.join('\n')), /px wide/);
 });
+
+test('minifying leaves a circle as curves, which rounding cannot move', async () => {
+  const svg = await drawFigure('plot', 'x -7..7\ny -7..7\ncircle 2,-3 3');
+  assert.match(svg, / d="[^"]*[cC]/);
+  assert.doesNotMatch(svg, / d="[^"]*[aA]/);
+});

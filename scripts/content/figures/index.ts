@@ -31,7 +31,20 @@ export async function drawFigure(
     loaders[kind](),
     import('svgo'),
   ]);
-  const svg = optimize(await draw(source), { floatPrecision: 1 }).data;
+  const svg = optimize(await draw(source), {
+    floatPrecision: 1,
+    // A curve turned into one long arc shifts by pixels once its ends are rounded.
+    plugins: [
+      {
+        name: 'preset-default',
+        params: {
+          overrides: {
+            convertPathData: { makeArcs: { threshold: 0, tolerance: 0 } },
+          },
+        },
+      },
+    ],
+  }).data;
   const width = Number(/^<svg[^>]* width="([\d.]+)"/.exec(svg)?.[1]);
   if (width > MAX_WIDTH) {
     throw new Error(
