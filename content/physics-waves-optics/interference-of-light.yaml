@@ -259,7 +259,7 @@ lessons:
         text: |
           An **antireflection coating** usually has an index between those of air and the material beneath it. Both reflections then flip, so they cancel when the round trip adds half a wavelength. The thinnest such layer is a **quarter** of the wavelength inside it.
           $$t = \frac{\lambda}{4n}$$
-          For 500 nm light and $n = 1.25$, that is 100 nm. Three or five times that thickness also works. The light that is not reflected is transmitted, so no energy is lost.
+          For 500 nm light and $n = 1.25$, that is 100 nm. Three or five times that thickness also works. The canceling is complete only if the two reflections are equally strong. The light that is not reflected is transmitted, so no energy is lost.
     problems:
       - id: which-reflections-flip
         title: Which reflections are inverted
@@ -357,7 +357,7 @@ lessons:
           - title: Count the flips for the water film
             text: |
               The index goes from 1.00 up to 1.33 and up again to 1.52. Both reflections flip, so they stay in step.
-        takeaway: Whether a vanishingly thin film reflects depends only on how many of its reflections flip.
+        takeaway: In a vanishingly thin film, the flips alone decide whether the two reflections reinforce or oppose each other.
       - id: color-of-an-oil-slick
         title: The color of an oil slick
         skill: 3

@@ -369,7 +369,7 @@ lessons:
         variants:
           - {g: 6, d: 17, s: 6.5}
           - {g: 9, d: 22, s: 10}
-          - {g: 3, d: 13, s: 6}
+          - {g: 3, d: 18, s: 8}
         let:
           seen: g + d - s
           part: seen - g / 1.5
@@ -469,7 +469,7 @@ lessons:
           For ice, of index 1.31, against air, the sine is $1/1.31 \approx 0.763$ and the critical angle is about 50°.
       - title: Each color has its own index
         text: |
-          In glass, the index rises slightly from red through yellow, green and blue to violet. This **dispersion** means that violet bends the most at every surface, so a prism fans white light into a spectrum.
+          In glass, the index rises slightly as the wavelength shortens, from red (about 700 nm) through yellow, green and blue to violet (about 400 nm). This **dispersion** means that violet bends the most at every surface, so a prism fans white light into a spectrum.
 
           To trace a color, apply Snell's law at each face in turn. Inside a prism with the **apex angle** $A$, the ray's angles to the two normals add up to $A$. In a 50° prism, a ray that leaves the first face at 20° meets the second at 30°.
         figures:

@@ -1,0 +1,21 @@
+agreed:
+  - rank-four-path-differences.1
+  - slit-spacing-from-a-ruler.2
+  - intensity-between-fringes.2
+  - two-colors-coincide.1
+  - sheet-over-one-slit.3
+  - which-reflections-flip.1
+  - which-reflections-flip.2
+  - which-reflections-flip.3
+  - which-reflections-flip.4
+  - coating-for-a-surface.3
+  - vanishing-films.1
+  - color-of-an-oil-slick.3
+  - coating-for-two-lasers.2
+  - mirror-travel-from-fringes.2
+  - foil-from-fringe-count.3
+  - fiber-in-a-wet-wedge.3
+  - gas-cell-fringes.3
+  - flaw-from-bent-fringes.3
+disagreed: []
+flagged: []
