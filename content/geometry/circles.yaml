@@ -269,6 +269,8 @@ lessons:
           A **chord** joins two points of a circle, and a **secant** is a line through two. Suppose two such lines meet at $P$. One crosses the circle at $A$ and $B$, and the other at $C$ and $D$. Similar triangles give
           $$PA \cdot PB = PC \cdot PD$$
           Measure **every** length from $P$, whether it is inside or outside. A secant that runs 2 to reach the circle and 7 more across it has the product $2 \times 9 = 18$.
+
+          The perpendicular bisector of any chord passes through the center, so it contains a diameter.
     problems:
       - id: crossing-chords
         title: Two chords that cross
@@ -501,7 +503,7 @@ lessons:
             text: |
               Add the two pieces of the diameter, and then halve.
               $$r = \frac{@{h} + @{X}}{2} = @{r}\ \text{m}$$
-        takeaway: The perpendicular bisector of a chord is a diameter, so a small arc is enough to measure a whole circle.
+        takeaway: The perpendicular bisector of a chord passes through the center, so a small arc is enough to measure a whole circle.
   - id: circles-on-a-grid
     title: Circles on the Coordinate Plane
     cards:

@@ -222,6 +222,8 @@ lessons:
           A **parallelogram** has two pairs of parallel sides. Its opposite sides are equal, and so are its opposite angles. Neighboring angles are same-side interior angles, so they total 180°. Its diagonals **bisect each other**, though they need not be equal.
 
           Vertices are named in order around the figure. In $ABCD$, if $m\angle A = 60^\circ$, then $C$ is 60° too, while $B$ and $D$ are 120°.
+
+          Any segment joining two parallel sides makes equal alternate interior angles. If that gives a triangle two equal angles, the sides opposite them are equal.
         figures:
           - alt: The diagonals of parallelogram ABCD cross, and each is marked as cut into two equal halves.
             diagram: |
@@ -373,13 +375,13 @@ lessons:
         prompt: |
           All that is known about a convex quadrilateral is that its diagonals are equal and perpendicular. Which conclusion is correct?
         choice:
-          right: It may not be a parallelogram
+          right: It need not be a parallelogram
           wrong:
             - text: It must be a square
               why: A square does have such diagonals, but they also bisect each other, and that is not given.
-            - text: It must be a rhombus, but may not be a square
+            - text: It must be a rhombus, but need not be a square
               why: Perpendicular diagonals prove a rhombus only in a figure that is already known to be a parallelogram.
-            - text: It must be a rectangle, but may not be a square
+            - text: It must be a rectangle, but need not be a square
               why: Equal diagonals prove a rectangle only when they also bisect each other.
         steps:
           - title: Compare the facts with the full tests

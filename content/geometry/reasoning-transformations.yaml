@@ -16,7 +16,7 @@ lessons:
           Take "If a figure is a square, then it has four sides." The contrapositive, "If it does not have four sides, then it is not a square," is true too. The converse is false. A long rectangle is a **counterexample** to it, because it fits the converse's "if" part but not its "then" part.
       - title: Every line needs a reason
         text: |
-          A proof moves from given facts to a conclusion, and each line uses only what came before. Reasons include definitions, **angle addition** (neighboring angles add to the whole), **substitution** (replace a quantity with an equal one), and the **properties of equality** (do the same thing to both sides).
+          A proof moves from given facts to a conclusion, and each line uses only what came before. Reasons include **definitions** (congruent angles, written with $\cong$, have equal measures), **angle addition** (neighboring angles add to the whole), **substitution** (replace a quantity with an equal one), and the **properties of equality** (do the same thing to both sides).
 
           Here angles 1 and 2 form a linear pair, and so do angles 2 and 3. Both sums are 180°, so by substitution,
           $$m\angle 1 + m\angle 2 = m\angle 2 + m\angle 3$$

@@ -46,7 +46,7 @@ lessons:
         skill: 2
         variants:
           - {a: -3, b: -2, c: 5, d: 4}
-          - {a: -6, b: -1, c: 6, d: 4}
+          - {a: -6, b: -3, c: 6, d: 2}
           - {a: -5, b: -4, c: 7, d: 5}
         let:
           p: c - a

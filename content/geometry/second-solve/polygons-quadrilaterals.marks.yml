@@ -1,0 +1,21 @@
+agreed:
+  - last-angle-of-a-pentagon.3
+  - sides-from-an-interior-angle.1
+  - clues-to-polygons.1
+  - two-angle-sizes.3
+  - third-tile-at-a-corner.1
+  - neighboring-angles.3
+  - two-crossed-sticks.1
+  - diagonals-with-two-unknowns.2
+  - equal-and-perpendicular-diagonals.1
+  - bisector-in-a-parallelogram.2
+  - base-from-a-midsegment.2
+  - angle-of-a-kite.2
+  - coordinate-proof-of-a-rectangle.1
+  - classify-from-coordinates.1
+  - classify-from-coordinates.2
+  - classify-from-coordinates.3
+  - classify-from-coordinates.4
+  - trapezoid-with-three-equal-sides.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - three-related-statements.1
+  - reasons-for-overlapping-angles.1
+  - counterexample-to-a-converse.1
+  - bisectors-of-a-linear-pair.1
+  - chain-run-backward.1
+  - same-translation.3
+  - four-images-of-a-point.2
+  - mirror-off-the-axis.1
+  - turn-then-flip.2
+  - find-the-starting-point.1
+  - rank-by-mirror-lines.1
+  - name-the-motion.1
+  - name-the-motion.2
+  - name-the-motion.3
+  - turn-a-regular-polygon.3
+  - two-step-mapping.1
+  - two-parallel-mirrors.1
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - rods-that-close.1
+  - exterior-angle-algebra.1
+  - count-third-sides.2
+  - isosceles-inside-isosceles.1
+  - diagonal-in-two-triangles.1
+  - facts-to-criteria.1
+  - bow-tie-criterion.1
+  - isosceles-bisector-proof.1
+  - fact-that-is-not-enough.1
+  - two-congruences-in-a-row.1
+  - whole-median.2
+  - choose-a-center.1
+  - choose-a-center.2
+  - centroid-algebra.1
+  - incenter-to-another-side.3
+  - centroid-of-a-right-triangle.1
+disagreed: []
+flagged: []
