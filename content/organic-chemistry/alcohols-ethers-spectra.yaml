@@ -188,7 +188,7 @@ lessons:
           - title: Find the route with exactly one
             text: |
               Tosylation leaves the C2–O bond intact. Methoxide then displaces the tosylate from behind, giving the @{b} ether.
-        takeaway: A stereocenter changes only in a step that breaks one of its own bonds.
+        takeaway: A stereocenter's geometry changes only in a step that breaks one of its own bonds.
   - id: epoxides-and-infrared
     title: Epoxides and Infrared Spectra
     cards:

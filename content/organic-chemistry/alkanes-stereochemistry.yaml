@@ -113,7 +113,7 @@ lessons:
           - title: Number the carbons that are left as branches
             text: |
               Each hexane keeps one methyl, on C3 for the ethyl compound and on C2 for the dimethyl one. The isopropyl compound keeps methyls on C2 and C3, and (CH₃)₂C(C₂H₅)₂ keeps both on C3.
-        takeaway: A 1-methyl or 2-ethyl in an alkane's name means that a longer chain was missed.
+        takeaway: A 1-methyl or 2-ethyl on the main chain of an open-chain alkane means that a longer chain was missed.
       - id: rank-butane-newmans
         title: Four views of butane
         skill: 2

@@ -399,7 +399,7 @@ lessons:
 
           Water gives an acid, an alcohol gives an ester, a carboxylate gives an anhydride and an amine gives an amide. So propanoyl chloride and methanol give methyl propanoate and HCl.
 
-          If an amine is present, that HCl protonates it, and an ammonium ion is not a nucleophile.
+          An amine attacks much faster than a neutral alcohol. But HCl protonates any amine present, and an ammonium ion is not a nucleophile.
         figures:
           - alt: Propanoyl chloride and methyl propanoate.
             molecule: |

@@ -15,7 +15,7 @@ lessons:
 
           In the cold, addition is irreversible and the faster route wins. This **kinetic** product is usually from **1,2-addition**, with H and Br on neighboring carbons.
 
-          When warm, the products re-ionize and the more stable one builds up. This **thermodynamic** product has the more substituted C=C. For 1,3-butadiene, it comes from **1,4-addition**.
+          When warm, the products re-ionize and the more stable one builds up. This **thermodynamic** product usually has the more substituted C=C. For 1,3-butadiene, it comes from **1,4-addition**.
         figures:
           - alt: 3-Bromo-1-butene is the 1,2 product, and 1-bromo-2-butene is the 1,4 product.
             molecule: |

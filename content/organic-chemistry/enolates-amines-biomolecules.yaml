@@ -401,7 +401,7 @@ lessons:
     cards:
       - title: Each group follows its own pKa
         text: |
-          A group mostly **keeps** its proton when the pH is below its $\text{p}K_a$, and loses it above. A carboxyl group goes from 0 to −1, and a basic nitrogen from +1 to 0.
+          A group mostly **keeps** its proton when the pH is below its $\text{p}K_a$, and loses it above. A carboxyl group, an SH or a phenol's OH goes from 0 to −1, and a basic nitrogen from +1 to 0.
 
           At pH 7, alanine (2.3 and 9.7) has CO₂⁻ and NH₃⁺, for a net charge of zero. Near a $\text{p}K_a$, both forms matter.
           $$\frac{\text{base}}{\text{acid}} = 10^{\text{pH} - \text{p}K_a}$$
@@ -432,9 +432,9 @@ lessons:
         prompt: |
           Each of these sugars has one methyl group on an oxygen. Stereochemistry is not shown. Which of them give a positive Tollens' test?
         figures:
-          - alt: Three six-membered rings, each with one ring oxygen, a CH₂ on one side of it and C1 on the other. C1 to C4 each carry an oxygen. The OCH₃ is on C2 in J, on C1 in K and on C4 in L, and the rest are OH.
+          - alt: Three six-membered rings, each with one ring oxygen, a CH₂ on one side of it and C1 on the other. C1 to C4 each carry an oxygen. The OCH₃ is on C3 in J, on C1 in K and on C4 in L, and the rest are OH.
             molecule: |
-              COC1C(O)OCC(O)C1O J
+              COC1C(O)COC(O)C1O J
               COC1OCC(O)C(O)C1O K
               COC1COC(O)C(O)C1O L
         choice:
@@ -443,7 +443,7 @@ lessons:
             - text: K only
               why: That is reversed. K is the one whose methyl group locks the ring shut.
             - text: L only
-              why: The methyl in J is next to the anomeric carbon, but that carbon still has its own OH.
+              why: The OCH₃ in J is an ordinary ether on C3. Its anomeric carbon still has an OH, so its ring can open too.
             - text: All three
               why: Ordinary OH groups do not respond to the test. K has three of them, but none on its anomeric carbon.
         steps:

@@ -1,0 +1,27 @@
+agreed:
+  - oxidize-butanols.1
+  - williamson-partners.2
+  - oxidize-a-diol.1
+  - oxidize-a-diol.2
+  - bromide-to-aldehyde.1
+  - ether-with-inversion.1
+  - match-ir-bands.1
+  - open-an-epoxide.1
+  - open-an-epoxide.2
+  - read-an-ir-spectrum.1
+  - read-an-ir-spectrum.2
+  - read-an-ir-spectrum.3
+  - epoxide-on-a-ring.1
+  - identify-by-oxidation.1
+  - identify-by-oxidation.2
+  - rank-signal-counts.1
+  - formula-from-m-plus-one.2
+  - isotope-cluster.1
+  - isotope-cluster.2
+  - isotope-cluster.3
+  - which-ester.1
+  - which-ester.2
+  - which-ester.3
+  - aromatic-unknown.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - name-from-skeleton.1
+  - repair-wrong-names.1
+  - rank-butane-newmans.1
+  - name-from-newman.1
+  - rotation-energy-range.2
+  - rank-priorities.1
+  - best-chair.1
+  - best-chair.2
+  - best-chair.3
+  - best-chair.4
+  - which-are-r.1
+  - chair-population.2
+  - two-centers-in-fischer.1
+  - two-centers-in-fischer.2
+  - two-centers-in-fischer.3
+  - relations-from-names.1
+  - composition-from-rotation.3
+  - tartaric-pairs.1
+  - tartaric-pairs.2
+  - tartaric-pairs.3
+  - count-ring-stereoisomers.1
+  - enantiomer-mass-from-polarimeter.3
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - label-three-alkenes.1
+  - four-groups-on-alkene.1
+  - halide-with-peroxide.1
+  - halide-with-peroxide.2
+  - halide-with-peroxide.3
+  - three-hydrations.1
+  - rank-hydration-rates.1
+  - cyclohexene-oxidations.1
+  - alkene-from-two-fragments.1
+  - alkene-from-two-fragments.2
+  - alkene-from-two-fragments.3
+  - hydroboration-on-ring.1
+  - one-fragment-only.1
+  - butene-stereochemistry.1
+  - butene-stereochemistry.2
+  - butene-stereochemistry.3
+  - butene-stereochemistry.4
+  - choose-acetylide-partners.1
+  - bromination-share.3
+  - route-to-hexene.1
+  - allylic-bromides.1
+  - lengthen-an-alkene.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - one-grignard-four-partners.1
+  - reduce-a-keto-ester.1
+  - reduce-a-keto-ester.2
+  - wittig-partners.1
+  - alcohol-to-alkene-by-wittig.1
+  - grignard-consumed.1
+  - rank-acid-derivatives.1
+  - ketone-and-four-nucleophiles.1
+  - most-reactive-ester.1
+  - order-acetal-formation.1
+  - hydrolyze-cyclic-acetal.1
+  - benzoyl-chloride-products.1
+  - order-fischer-esterification.1
+  - follow-oxygen-label.1
+  - follow-oxygen-label.2
+  - open-cyclic-anhydride.1
+  - amide-yield.2
+disagreed: []
+flagged: []

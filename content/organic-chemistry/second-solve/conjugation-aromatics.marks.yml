@@ -1,0 +1,24 @@
+agreed:
+  - hbr-and-temperature.1
+  - hbr-and-temperature.2
+  - rank-diene-reactivity.1
+  - dienophile-geometry.1
+  - dienophile-geometry.2
+  - share-from-energy-diagram.3
+  - diels-alder-orientation.1
+  - three-five-membered-rings.1
+  - order-acylation.1
+  - count-pi-electrons.1
+  - alkylation-with-shift.1
+  - bromide-that-ionizes.1
+  - classify-a-substituent.1
+  - classify-a-substituent.2
+  - classify-a-substituent.3
+  - classify-a-substituent.4
+  - rank-nitration-rates.1
+  - two-rings-one-ester.1
+  - route-to-nitrobenzoic-acid.1
+  - route-to-nitrobenzoic-acid.2
+  - meta-from-two-para-directors.1
+disagreed: []
+flagged: []

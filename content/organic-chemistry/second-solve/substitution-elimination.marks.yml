@@ -1,0 +1,24 @@
+agreed:
+  - rank-leaving-groups.1
+  - halide-and-solvent.1
+  - halide-and-solvent.2
+  - rank-sn2-substrates.1
+  - substitution-on-a-ring.2
+  - inversion-and-the-letter.2
+  - order-solvolysis.1
+  - rank-ionization-rates.1
+  - which-shift.1
+  - which-shift.2
+  - which-shift.3
+  - which-shift.4
+  - order-dehydration.1
+  - allylic-solvolysis.1
+  - match-four-mechanisms.1
+  - base-size-and-alkene.1
+  - base-size-and-alkene.2
+  - elimination-on-a-ring.1
+  - elimination-on-a-ring.2
+  - locked-ring-rates.1
+  - competing-substitutions.2
+disagreed: []
+flagged: []
