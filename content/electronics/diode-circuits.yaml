@@ -162,7 +162,7 @@ lessons:
           - title: Test the diode assumed off
             text: |
               With no current in its resistor, its anode is at @{min(A, B)} V and its cathode at @{U} V. @{key == "both" ? "That is a forward bias, so the guess fails and both diodes conduct." : "That is a reverse bias, so the guess holds and it stays off."}
-        takeaway: A diode's state depends on the voltage at its own cathode, not on which supply is larger.
+        takeaway: The lower supply's diode is off only if the higher supply alone lifts the load above that lower voltage.
       - id: diode-across-bridge
         title: A diode between two dividers
         skill: 2

@@ -13,7 +13,7 @@ lessons:
         text: |
           A coupling or bypass capacitor stops acting as a short below
           $$f_L = \frac{1}{2\pi RC}$$
-          Here $R$ is the resistance seen **between its terminals**. For a coupling capacitor, that is the resistances on its two sides in series. For an emitter bypass, it is $R_E$ in parallel with the small resistance looking into the emitter.
+          Here $R$ is the resistance seen **between its terminals**. For a coupling capacitor, that is the resistances on its two sides in series. For an emitter bypass, it is $R_E$ in parallel with the small resistance looking into the emitter, $r_e + R_\text{sig}/(\beta + 1)$.
 
           One coupling capacitor leaves this fraction of the midband gain:
           $$\frac{1}{\sqrt{1 + (f_L/f)^2}}$$

@@ -342,7 +342,7 @@ lessons:
         prompt: |
           The graph shows the electron concentration across a field-free layer, in units of $10^{15}$ cm⁻³. What is the electrons' conventional current density? Use $D_n = @{D}$ cm²/s and $q = 1.60\times10^{-19}$ C.
         figures:
-          - alt: The concentration runs in a straight line from @{a} units at x = 0 to @{b} units at x = @{W} micrometers.
+          - alt: The concentration runs in a straight line from @{a} at x = 0 to @{b} at x = @{W} micrometers.
             plot: |
               x 0..4 "x (μm)" step=1
               y 0..8 "n" step=1

@@ -1,0 +1,21 @@
+agreed:
+  - led-string.2
+  - and-gate-states.1
+  - two-supplies-one-load.1
+  - two-supplies-one-load.2
+  - two-supplies-one-load.3
+  - diode-across-bridge.3
+  - follower-breakpoint.3
+  - four-rectifiers.2
+  - capacitor-for-ripple.1
+  - inverse-voltage-with-filter.1
+  - ripple-diagnosis.1
+  - ripple-diagnosis.2
+  - regulator-headroom.2
+  - zener-resistor.2
+  - biased-clamper.2
+  - soft-clipper.3
+  - time-spent-clipped.3
+  - zener-resistor-window.2
+disagreed: []
+flagged: []
