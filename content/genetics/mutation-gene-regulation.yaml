@@ -467,7 +467,7 @@ lessons:
         text: |
           An **imprinted** gene is expressed from only the mother's copy or only the father's. In mice, the growth gene *Igf2* is expressed from the father's. A pup that gets a broken allele from its father is small, but one that gets it from its mother is normal.
 
-          The marks are erased in the germ line and reset according to that individual's own sex. So only the **most recent** parent matters: a small female's pups are all normal, if their father is.
+          The marks are erased in the germ line and reset according to that individual's own sex. So only the **most recent** parent matters: a small female's pups are all normal, if their father carries no broken allele.
     problems:
       - id: silencing-chain
         title: How a promoter is shut down

@@ -248,7 +248,7 @@ lessons:
               She is either a noncarrier, with frequency $p^2$, or a missed carrier, with frequency $2pu$.
               $$\frac{p^2}{2pu} = \frac{@{p}}{2 \times @{u}} = @{round(p / (2 * u))}$$
               With @{round(p / (2 * u))} noncarriers for each carrier, her risk is 1 in @{round(1 + p / (2 * u))}.
-        takeaway: A negative test shrinks a carrier risk roughly in proportion to the share of alleles that it misses.
+        takeaway: A negative test multiplies a small carrier risk by roughly the share of disease alleles that it misses.
   - id: selection-and-migration
     title: Selection and Migration
     cards:
@@ -474,7 +474,7 @@ lessons:
           For 10 males and 90 females this is $3600/100 = 36$. Use $N_e$ in place of $N$ to predict the loss of heterozygosity.
       - title: Count the loops in a pedigree
         text: |
-          The **inbreeding coefficient**, $F$, is the chance that an individual's two alleles are copies of one ancestral allele. Trace each path from one parent up to a common ancestor and down to the other parent. A path through $n$ individuals, including both parents, adds $(1/2)^n$ if that ancestor is not inbred.
+          The **inbreeding coefficient**, $F$, is the chance that an individual's two alleles are copies of one ancestral allele. Trace each path from one parent up to a common ancestor and down to the other parent, visiting nobody twice. A path through $n$ individuals, including both parents, adds $(1/2)^n$ if that ancestor is not inbred.
 
           For full siblings C and D, the paths are CAD and CBD, so $F = 2(1/2)^3 = 1/4$.
 

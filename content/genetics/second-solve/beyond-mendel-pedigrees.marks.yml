@@ -1,0 +1,25 @@
+agreed:
+  - mechanism-to-ratio.1
+  - two-blood-groups.3
+  - creeper-chicks.1
+  - testcross-after-f2.1
+  - testcross-after-f2.2
+  - testcross-after-f2.3
+  - what-albinos-hide.2
+  - color-vision-couples.1
+  - count-the-groups.2
+  - awkward-mutant.1
+  - awkward-mutant.2
+  - awkward-mutant.3
+  - eyes-and-wings.1
+  - missing-males.2
+  - one-telling-child.1
+  - one-telling-child.2
+  - three-generations.1
+  - three-generations.2
+  - three-generations.3
+  - sibling-and-stranger.1
+  - cousins-with-an-uncle.1
+  - healthy-brothers.1
+disagreed: []
+flagged: []

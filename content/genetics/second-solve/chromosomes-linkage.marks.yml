@@ -1,0 +1,25 @@
+agreed:
+  - counts-by-stage.2
+  - cell-at-the-plate.1
+  - source-of-a-trisomy.1
+  - source-of-a-trisomy.2
+  - source-of-a-trisomy.3
+  - source-of-a-trisomy.4
+  - sperm-with-two.3
+  - hybrid-pairing.2
+  - two-point-distance.1
+  - robertsonian-eggs.1
+  - crossover-and-inversion.1
+  - crossover-and-inversion.2
+  - crossover-and-inversion.3
+  - both-parents-recombine.2
+  - semisterile-corn.3
+  - order-from-pairs.2
+  - gene-in-the-middle.1
+  - gene-in-the-middle.2
+  - gene-in-the-middle.3
+  - end-to-end-distance.1
+  - interference-from-counts.3
+  - class-from-a-map.3
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - joining-a-fragment.1
+  - replication-bubble.1
+  - replication-bubble.2
+  - generations-from-bands.3
+  - missing-replication-enzyme.1
+  - missing-replication-enzyme.2
+  - missing-replication-enzyme.3
+  - back-to-heavy.3
+  - transcribe-a-template.3
+  - mature-length.2
+  - find-the-promoter.1
+  - find-the-promoter.2
+  - find-the-promoter.3
+  - splicing-errors.2
+  - shorter-isoform.1
+  - translate-a-message.1
+  - charge-a-trna.3
+  - fewest-trnas.1
+  - repeating-messages.1
+  - suppressor-trna.1
+  - suppressor-trna.2
+  - suppressor-trna.3
+disagreed: []
+flagged: []

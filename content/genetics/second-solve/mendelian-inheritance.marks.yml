@@ -1,0 +1,25 @@
+agreed:
+  - parents-from-counts.1
+  - segregating-families.2
+  - enough-test-offspring.2
+  - after-roguing.1
+  - after-roguing.2
+  - after-roguing.3
+  - still-a-carrier.1
+  - tomato-seedlings.3
+  - unknown-pollen-parent.1
+  - unknown-pollen-parent.2
+  - unknown-pollen-parent.3
+  - one-genotype-of-many.3
+  - unlike-either-parent.1
+  - two-or-more-recessives.2
+  - rank-family-outcomes.1
+  - mix-of-siblings.2
+  - dihybrid-chi-square.2
+  - rival-ratios.1
+  - rival-ratios.2
+  - rival-ratios.3
+  - rival-ratios.4
+  - families-at-a-clinic.2
+disagreed: []
+flagged: []

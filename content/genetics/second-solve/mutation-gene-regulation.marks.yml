@@ -1,0 +1,32 @@
+agreed:
+  - four-small-changes.1
+  - lesion-to-pathway.1
+  - which-strand-is-fixed.1
+  - which-strand-is-fixed.2
+  - which-strand-is-fixed.3
+  - length-after-frameshift.3
+  - methylcytosine-hot-spots.1
+  - glucose-runs-out.1
+  - weak-induction.1
+  - weak-induction.2
+  - weak-induction.3
+  - predict-a-partial-diploid.1
+  - predict-a-partial-diploid.2
+  - predict-a-partial-diploid.3
+  - predict-a-partial-diploid.4
+  - name-the-lac-mutation.1
+  - name-the-lac-mutation.2
+  - name-the-lac-mutation.3
+  - name-the-lac-mutation.4
+  - fold-induction.3
+  - silencing-chain.1
+  - active-imprinted-copies.1
+  - two-drugs-one-gene.1
+  - two-drugs-one-gene.2
+  - two-drugs-one-gene.3
+  - leaky-maintenance.1
+  - imprint-down-the-family.1
+  - imprint-down-the-family.2
+  - imprint-down-the-family.3
+disagreed: []
+flagged: []
