@@ -51,6 +51,6 @@ for (const { id } of index.courses) {
       .flatMap(tile => tile.runs.flatMap(run => run.math?.glyphs ?? []))
       .filter(([glyph]) => !(glyph in glyphs));
 
-    assert.deepEqual([...faults, ...undrawn], []);
+    assert.equal([...faults, ...undrawn].join('\n'), '');
   });
 }

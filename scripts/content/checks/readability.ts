@@ -12,7 +12,7 @@ const BLEMISHES: [RegExp, string][] = [
     'a coefficient of 1',
   ],
   [/(?<![\^_]|[\^_]\{\d?|-)[+−-] ?[−-][\d.]+/, 'two signs in a row'],
-  [/\bNaN\b|\[object |@\{/, 'a value that was not filled in'],
+  [/\bNaN\b(?!₃)|\[object |@\{/, 'a value that was not filled in'],
   [/\d\.\d*[1-9](0{9}|9{9})\d/, 'floating-point noise'],
 ];
 const BY_POSITION =

@@ -31,7 +31,12 @@ export function createParser(): MarkdownIt {
 
   markdown.renderer.rules.text = (tokens, index) =>
     escapeHtml(tokens[index].content).replace(BEFORE_UNIT, '$1\u00a0');
-  markdown.renderer.rules.image = (tokens, index, _, figures: Figures) => {
+  markdown.renderer.rules.image = (
+    tokens,
+    index,
+    _,
+    { figures = {} }: { figures?: Figures },
+  ) => {
     const image = tokens[index];
     const alt = escapeHtml(markdown.utils.unescapeAll(image.content));
     const key = FIGURE_SOURCE.exec(image.attrGet('src') ?? '')?.[1];
@@ -46,7 +51,7 @@ export function createParser(): MarkdownIt {
 const parser = createParser();
 
 export function renderMarkdown(text: string, figures: Figures = {}): string {
-  return parser.render(text, figures);
+  return parser.render(text, { figures });
 }
 
 export function renderInline(text: string): string {
