@@ -534,7 +534,7 @@ lessons:
               }
       - title: The order of arrival sets the shape
         text: |
-          In a plain search tree, the first key inserted stays at the root. The first smaller key becomes its left child, the first larger key becomes its right child, and so on down. Keys that go to opposite sides of a node never affect each other.
+          In a plain search tree, the first key inserted stays at the root. The first smaller key becomes its left child, the first larger key becomes its right child, and so on down. Keys that go to opposite sides of a node never affect each other, so a left sequence of $a$ keys and a right sequence of $b$ keys can be interleaved in $\binom{a+b}{b}$ ways.
 
           Inserting 2, 1, 3 or 2, 3, 1 gives the same tree, of height 1. Inserting 1, 2, 3 gives a chain of height 2. A search may have to go down the whole height, so a long chain is as slow as a linked list.
     problems:

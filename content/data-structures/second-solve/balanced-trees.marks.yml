@@ -1,0 +1,21 @@
+agreed:
+  - four-balance-factors.1
+  - lowest-unbalanced-node.1
+  - choose-the-rotation.1
+  - choose-the-rotation.2
+  - six-avl-insertions.2
+  - tallest-avl-tree.1
+  - which-rule-breaks.1
+  - which-rule-breaks.2
+  - which-rule-breaks.3
+  - repair-for-each-key.1
+  - red-keys-after-six.2
+  - repair-that-climbs.1
+  - most-lopsided-tree.2
+  - node-of-the-new-key.2
+  - name-the-splay-steps.1
+  - parents-after-a-splay.1
+  - nodes-after-sorted-keys.3
+  - splaying-a-chain.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - four-measures.1
+  - freeing-in-postorder.1
+  - least-possible-height.3
+  - traversal-with-a-stack.1
+  - leaves-from-counts.2
+  - where-a-key-attaches.1
+  - where-a-key-attaches.2
+  - where-a-key-attaches.3
+  - right-child-from-traversals.2
+  - postorder-from-two-others.2
+  - keys-for-a-hidden-node.3
+  - impossible-search-path.1
+  - height-after-insertions.2
+  - delete-the-root.2
+  - order-for-a-short-tree.1
+  - delete-and-put-back.3
+  - orders-for-one-tree.3
+disagreed: []
+flagged: []

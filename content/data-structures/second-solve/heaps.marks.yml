@@ -1,0 +1,20 @@
+agreed:
+  - relatives-by-index.2
+  - which-array-is-a-heap.1
+  - values-for-a-slot.3
+  - size-of-a-subtree.3
+  - places-for-a-rank.2
+  - one-insertion.1
+  - remove-the-maximum.1
+  - swaps-for-seven-insertions.3
+  - two-removals.1
+  - which-key-came-last.1
+  - which-key-came-last.2
+  - which-key-came-last.3
+  - bottom-up-result.2
+  - root-replacements.3
+  - heap-for-the-fastest.1
+  - heap-after-a-stream.1
+  - most-swaps-to-build.2
+disagreed: []
+flagged: []
