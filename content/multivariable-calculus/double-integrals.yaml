@@ -492,19 +492,19 @@ lessons:
         skill: 6
         variants:
           - {b: 2, k: 3}
-          - {b: 3, k: 4}
-          - {b: 4, k: 2}
+          - {b: 3, k: 5}
+          - {b: 3, k: 2}
         prompt: |
-          A plate fills the region $x^2 \le y \le @{b^2}$ with $x \ge 0$, in centimeters. Its density is $@{k}x$ g/cm². Find its mass.
+          A plate fills the region $x^2 \le y \le @{b^2}$ with $x \ge 0$, in centimeters. Its density is $@{k}x^2$ g/cm². Find its mass.
         number:
-          answer: k * b^4 / 4
+          answer: 2 * k * b^5 / 15
           unit: g
           slips:
-            - value: k * b^4 / 2
+            - value: k * b^5 / 3
               why: That starts every strip at $y = 0$, which fills the whole surrounding rectangle.
-            - value: k * b^4 / 3
-              why: That multiplies the area by the density halfway across, but more of the plate lies on the light side.
-        verify: 'near(answer, integrate(f(v) = integrate(g(u) = k*u, 0, sqrt(v)), 0, b^2), 1e-5)'
+            - value: k * b^5 / 5
+              why: That runs each strip from $y = 0$ up to the parabola. The plate lies above the parabola.
+        verify: 'near(answer, integrate(f(v) = integrate(g(u) = k*u^2, 0, sqrt(v)), 0, b^2), 1e-5)'
         steps:
           - title: Describe the plate with strips
             text: |
@@ -512,11 +512,11 @@ lessons:
           - title: Weigh one strip
             text: |
               Integrating in $y$ multiplies the density by the strip's height.
-              $$\int_{x^2}^{@{b^2}} @{k}x\,dy = @{k * b^2}x - @{k}x^3$$
+              $$\int_{x^2}^{@{b^2}} @{k}x^2\,dy = @{k * b^2}x^2 - @{k}x^4$$
           - title: Add the strips
             text: |
               Grams per square centimeter, times square centimeters, give grams.
-              $$\left[@{k * b^2 / 2}x^2 - \frac{@{k}x^4}{4}\right]_0^{@{b}} = @{k * b^4 / 4}\ \text{g}$$
+              $$\left[@{k * b^2 / 3}x^3 - \frac{@{k}x^5}{5}\right]_0^{@{b}} = @{2 * k * b^5 / 15}\ \text{g}$$
         takeaway: The shape of a plate goes into the limits, and its density goes into the integrand.
       - id: between-two-paraboloids
         title: Between a bowl and a dome

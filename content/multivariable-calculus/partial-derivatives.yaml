@@ -66,7 +66,7 @@ lessons:
             text: |
               With only $x$ squared, we have a parabola. With both squared equally, completing the square shows a circle.
               $$(x - @{k / 4})^2 + y^2 = @{k^2 / 16}$$
-        takeaway: An outer function changes the labels on level curves, but not their shapes.
+        takeaway: A one-to-one outer function changes the labels on level curves, but not their shapes.
       - id: spacing-of-rings
         title: Reading the spacing of rings
         skill: 1
@@ -389,7 +389,7 @@ lessons:
         kind: chain
         variants:
           - {c: 5, p: 7, q: 3}
-          - {c: 8, p: 2, q: 6}
+          - {c: 8, p: 2, q: 12}
           - {c: 4, p: 9, q: -3}
         let:
           A: (p + q) / 2

@@ -317,7 +317,7 @@ lessons:
         skill: 3
         kind: chain
         prompt: |
-          Each path runs from $(-2, 0)$ to $(2, 0)$. Order them by the work that $\mathbf{F} = \langle 0, x \rangle$ does along them, from least to greatest.
+          Each path runs from $(-2, 0)$ to $(2, 0)$. Path J is a semicircle, K turns at $(0, 1)$, and M turns at $(0, -1)$. Order the paths by the work that $\mathbf{F} = \langle 0, x \rangle$ does along them, from least to greatest.
         figures:
           - alt: Path J is the upper semicircle of radius 2. Path K is two segments through (0, 1). Path L is straight. Path M is two segments through (0, −1).
             plot: |

@@ -1,0 +1,20 @@
+agreed:
+  - divergence-at-a-point.2
+  - curl-at-a-point.3
+  - four-second-derivatives.1
+  - straight-flow-with-spin.1
+  - straight-flow-with-spin.2
+  - straight-flow-with-spin.3
+  - sources-of-radial-field.2
+  - slanted-cut-of-pipe.1
+  - flux-through-triangle.3
+  - area-of-twisted-sheet.3
+  - flux-through-cylinder-wall.2
+  - point-source-through-disk.2
+  - flux-out-of-box.1
+  - flux-out-of-sphere.3
+  - circulation-around-tilted-loop.1
+  - curl-through-cap.2
+  - flux-through-open-dome.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - formula-from-arrows.1
+  - formula-from-arrows.2
+  - formula-from-arrows.3
+  - radial-or-circling.1
+  - product-along-segment.2
+  - fence-along-parabola.1
+  - average-chord-from-gate.3
+  - work-down-a-parabola.1
+  - constants-for-a-gradient.1
+  - rank-paths-by-work.1
+  - potential-at-a-point.1
+  - work-on-winding-path.1
+  - circulation-around-triangle.3
+  - clockwise-around-circle.3
+  - nearly-conservative-field.3
+  - loop-around-two-holes.2
+  - best-closed-curve.1
+disagreed: []
+flagged: []

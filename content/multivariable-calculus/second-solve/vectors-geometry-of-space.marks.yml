@@ -1,0 +1,20 @@
+agreed:
+  - pull-of-a-cable.2
+  - diagonals-of-two-walls.3
+  - equidistant-on-axis.2
+  - perpendicular-part.1
+  - perpendicular-from-lengths.1
+  - area-of-tilted-triangle.3
+  - volume-from-four-corners.2
+  - plane-through-line-and-point.1
+  - how-two-lines-lie.2
+  - where-two-planes-meet.3
+  - four-quadrics.2
+  - gap-between-planes.3
+  - shifted-quadric.1
+  - shifted-quadric.2
+  - shifted-quadric.3
+  - plane-cuts-sphere.1
+  - gap-between-skew-lines.3
+disagreed: []
+flagged: []
