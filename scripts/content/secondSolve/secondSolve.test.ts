@@ -81,7 +81,7 @@ test('the quiz prints what a learner sees, and no key', async () => {
   );
   assert.equal(
     printed[2],
-    '## table.1 (1 decimals, in jars)\nDepot table has 3 crates of 8 jars. How many jars is that?\n\n[Figure: A leads to B.]',
+    '## table.1 (decimals: 1, in jars)\nDepot table has 3 crates of 8 jars. How many jars is that?\n\n[Figure: A leads to B.]',
   );
 });
 
