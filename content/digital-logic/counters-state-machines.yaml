@@ -13,7 +13,7 @@ lessons:
         text: |
           A **shift register** is a chain of flip-flops on one clock. At each edge, every stage takes its neighbor's old value, and the first takes the serial input. Shifting a 1 into `001` from the left gives `100`.
 
-          Feed the last bit back to the input and you have a **ring counter**, where a single 1 circles through $n$ states. Feed back its **complement** and you have a **Johnson counter**, which fills with ones and then with zeros, for $2n$ states.
+          Feed the last of $n$ stages back to the input and you have a **ring counter**, where a single 1 circles through $n$ states. Feed back its **complement** and you have a **Johnson counter**, which fills with ones and then with zeros, for $2n$ states.
         figures:
           - alt: Three D flip-flops share a clock. The serial input drives the first, and each output Q drives the next D.
             circuit: |

@@ -451,7 +451,7 @@ lessons:
             - value: sign(cumsum(X))
               why: That stores the gate's output, as a D flip-flop would. A 1 on $T$ flips the state.
             - value: X
-              why: That holds only while $Q$ is 0. Once $Q$ is 1, the next edge toggles it even if $X$ is 1.
+              why: That copies $X$, which is right only while $Q$ is 0. Once $Q$ is 1, the next edge toggles it even if $X$ is 1.
         verify: was = concat([0], answer); countOf(f(k) = answer[k] == bitXor(was[k], bitOr(X[k], was[k])), 1, 5) == 5
         steps:
           - title: Work out the behavior from a stored 0
@@ -688,7 +688,7 @@ lessons:
               why: That treats the gate as a NOR. The extra curve makes it an XNOR, which gives 1 for two ones.
         run:
           python: |
-            act = lambda x: ["resets", "holds", "toggles", "sets"][2 * (x == 0) + (x == 1)]
+            act = lambda x: ["resets", "holds", "toggles", "sets"][sum(w * (1 - (x ^ q)) for q, w in ((0, 2), (1, 1)))]
             print("%s if $X = 0$, %s if $X = 1$" % (act(0).title(), act(1)))
         steps:
           - title: Write the next state in terms of the gate

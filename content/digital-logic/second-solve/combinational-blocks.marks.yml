@@ -1,0 +1,21 @@
+agreed:
+  - active-low-decoder.1
+  - competing-requests.3
+  - wire-the-data-inputs.1
+  - decoder-with-enable.1
+  - two-multiplexers.1
+  - trace-the-carries.2
+  - block-behavior.1
+  - subtract-mode.3
+  - source-of-the-carry.1
+  - source-of-the-carry.2
+  - source-of-the-carry.3
+  - source-of-the-carry.4
+  - chained-lookahead-blocks.2
+  - four-kinds-of-shift.2
+  - four-assignments.1
+  - barrel-settings.3
+  - last-assignment-wins.1
+  - signed-comparison.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - three-shifts.3
+  - johnson-sequence.1
+  - two-dividers.3
+  - cleared-counter.1
+  - find-the-loop.2
+  - trace-a-moore-machine.1
+  - after-a-match.1
+  - after-a-match.2
+  - after-a-match.3
+  - serial-mealy-machine.1
+  - choose-the-detector.1
+  - count-the-sequences.2
+  - cost-of-one-hot.1
+  - spot-the-twins.1
+  - one-hot-equation.1
+  - fewest-states.3
+  - binary-next-state.1
+disagreed: []
+flagged: []

@@ -1,0 +1,26 @@
+agreed:
+  - trace-a-nor-latch.1
+  - nand-latch.1
+  - time-spent-high.1
+  - name-the-device.1
+  - leaving-the-forbidden-input.1
+  - leaving-the-forbidden-input.2
+  - leaving-the-forbidden-input.3
+  - five-jk-edges.2
+  - length-of-a-reset.3
+  - toggle-with-feedback.2
+  - two-resets-one-pulse.1
+  - two-resets-one-pulse.2
+  - two-resets-one-pulse.3
+  - two-resets-one-pulse.4
+  - add-a-reset.1
+  - inputs-for-a-sequence.3
+  - jk-excitation.1
+  - d-with-one-gate.1
+  - unfamiliar-flip-flop.1
+  - unfamiliar-flip-flop.2
+  - unfamiliar-flip-flop.3
+  - unfamiliar-flip-flop.4
+  - jk-from-t.1
+disagreed: []
+flagged: []

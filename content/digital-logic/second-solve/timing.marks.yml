@@ -1,0 +1,20 @@
+agreed:
+  - noise-to-spare.3
+  - count-the-loads.3
+  - slowest-and-fastest.1
+  - mixing-families.1
+  - mixing-families.2
+  - mixing-families.3
+  - late-arrivals.3
+  - fastest-clock.2
+  - width-of-a-glitch.1
+  - risky-transition.3
+  - bridge-the-hazard.1
+  - place-a-register.1
+  - hold-slack.3
+  - effects-on-slack.1
+  - one-more-stage.2
+  - borrow-with-skew.3
+  - stages-for-ten-years.2
+disagreed: []
+flagged: []
