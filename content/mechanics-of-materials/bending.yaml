@@ -13,7 +13,7 @@ lessons:
         text: |
           Call a **sagging** moment positive and a **hogging** one negative. Moving to the right, the shear $V$ rises at upward forces and falls under downward loads. The moment changes by the area under the shear diagram, since $dM/dx = V$.
 
-          So check every place where $V$ crosses zero, including supports, as well as any fixed end. On this 4 m span under 5 kN/m, the shear falls from 10 kN to zero in 2 m. The peak moment is $\tfrac12(10)(2) = 10$ kN·m.
+          So check every place where $V$ crosses zero, including supports, as well as any fixed end or applied couple. On this 4 m span under 5 kN/m, the shear falls from 10 kN to zero in 2 m. The peak moment is $\tfrac12(10)(2) = 10$ kN·m.
         figures:
           - alt: Shear falls in a straight line from 10 kN to minus 10 kN over 4 m. The triangle before its zero at 2 m is shaded.
             plot: |
@@ -401,7 +401,7 @@ lessons:
               why: It is the lightest in the table, but its section modulus is too small for this moment.
             - id: bq
               text: Section Q
-              why: 'It is the heaviest in the table, @{S < 580 ? "and a lighter section is also strong enough" : "yet its section modulus is still too small"}. Mass is no guide to bending strength.'
+              why: 'It is the heaviest in the table, @{S < 580 ? "and a lighter section is also strong enough" : "yet its section modulus is still too small"}. A heavier section is not always a stronger one.'
             - id: bk
               text: Section K
               why: '@{S > 630 ? "Its section modulus falls short, so it would work above 160 MPa" : "It is strong enough, but so is a section with less mass"}.'

@@ -505,7 +505,7 @@ lessons:
           $$\sigma = \frac{N}{A} \pm \frac{Mc}{I}$$
           On the side nearest the load, bending has the same sign as the axial stress. A uniform −10 MPa with ±15 MPa of bending gives −25 MPa there, and +5 MPa on the far side.
 
-          A rectangle has $I/c = bh^2/6$, and a tube has $I = \pi(D^4 - d^4)/64$.
+          A rectangle has $I/c = bh^2/6$, with $h$ along the offset, and a tube has $I = \pi(D^4 - d^4)/64$.
         figures:
           - alt: A post with an off-center load is equivalent to the same post with a centered load and a clockwise moment.
             diagram: |
@@ -716,7 +716,7 @@ lessons:
           - alt: In plan view, shaft AB runs @{L} mm out from a wall. Arm BC is @{a} mm long and at right angles to it. The force at C points into the page.
             diagram: |
               ground 0,-1 0,1 left
-              beam 0,0 6,0 6,3.6
+              beam 0,0 6,0 6,3.2
               text 0.5,0.6 "A"
               text 5.4,0.6 "B"
               text 6,4.3 "C"

@@ -281,7 +281,7 @@ lessons:
               circle 40,0 40 orange dashed
       - title: Two tests for yielding
         text: |
-          Each criterion turns a stress state into one equivalent tension. A ductile metal yields when that reaches its yield strength $\sigma_Y$, and the factor of safety is their ratio.
+          Each criterion turns a stress state into one equivalent tension. A ductile metal yields when that reaches its yield strength $\sigma_Y$, and the factor of safety is $\sigma_Y$ divided by the equivalent tension.
 
           **Tresca** uses $\sigma_\text{max} - \sigma_\text{min}$, counting the zero. **Von Mises**, in plane stress, uses
           $$\sqrt{\sigma_1^2 - \sigma_1\sigma_2 + \sigma_2^2}$$

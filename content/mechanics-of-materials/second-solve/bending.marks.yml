@@ -1,0 +1,20 @@
+agreed:
+  - one-load-four-ways.2
+  - neutral-axis-of-a-channel.2
+  - partly-loaded-span.1
+  - inertia-of-a-tee.2
+  - span-or-overhang.2
+  - fiber-in-a-cantilever.2
+  - band-around-a-wheel.1
+  - lightest-section.1
+  - lightest-section.2
+  - lightest-section.3
+  - timber-beam-depth.1
+  - cast-iron-bracket.2
+  - across-a-bond-line.1
+  - axle-bent-two-ways.1
+  - timber-between-plates.2
+  - purlin-on-a-slope.2
+  - plate-under-a-joist.1
+disagreed: []
+flagged: []

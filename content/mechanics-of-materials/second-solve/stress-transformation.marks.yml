@@ -1,0 +1,20 @@
+agreed:
+  - scarf-joint.3
+  - smaller-principal-stress.2
+  - stress-across-a-weld.1
+  - direction-of-greatest-tension.2
+  - shear-to-crack-a-web.2
+  - largest-shear-on-any-plane.2
+  - rank-states-by-shear.1
+  - von-mises-safety-factor.3
+  - which-criterion-says-yield.1
+  - which-criterion-says-yield.2
+  - which-criterion-says-yield.3
+  - torque-left-after-bending.3
+  - stress-from-two-gauges.1
+  - delta-rosette-shear.3
+  - pressure-from-a-hoop-gauge.2
+  - principal-strain-from-a-rosette.2
+  - thinning-of-a-stretched-plate.2
+disagreed: []
+flagged: []
