@@ -273,7 +273,7 @@ lessons:
             - value: (a + n) * p
               why: That adds the effects of the two factors. The same error in $x$ raises one and lowers the other.
             - value: (a - n) * p / a
-              why: That uses $f'/f$ without the factor $x$, which turns a relative input error into an absolute one.
+              why: That uses $f'/f$ without the factor $x$, and so treats the relative error in $x$ as an absolute one.
             - value: a * p
               why: That counts only the exponential. The power of $x$ offsets part of its change.
         verify: 'f(s) = s^n * exp(-s); near(answer, 50 * abs(f(a * (1 + p / 100)) - f(a * (1 - p / 100))) / f(a), 0.001)'
@@ -327,7 +327,7 @@ lessons:
               $$\frac{@{c}}{@{b} + @{s}} \approx @{sig(c / (b + s), 4)}$$
           - title: Compare the two
             text: |
-              A rounding in the fourth digit has reached the first.
+              The square root's tiny rounding error is a large share of so small a result.
               $$\frac{|@{u} - @{sig(c / (b + s), 4)}|}{@{sig(c / (b + s), 4)}} \approx @{fix(100 * abs(u - r) / r, 0)}\%$$
         takeaway: Get a quadratic's small root by dividing the product of the roots by the large one.
       - id: angle-accuracy-needed

@@ -566,7 +566,7 @@ lessons:
               The roots are $@{Y}$ and $@{-1 / z - Y}$. Only the positive one is a possible concentration, and only it tends to @{u} as the step shrinks.
         takeaway: A nonlinear implicit step is a root-finding problem, and the right root is the one connected to the old value.
       - id: oscillator-step-limit
-        title: The step limit for a ringing circuit
+        title: The step limit for a damped oscillation
         skill: 5
         kind: chain
         variants:

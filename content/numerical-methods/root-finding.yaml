@@ -158,7 +158,7 @@ lessons:
             - text: It has trapped a double root, where the curve is flat
               why: Near a double root the values are tiny, and they have the same sign on both sides.
             - text: Rounding made it keep the wrong half at some step
-              why: Rounding can flip a sign only when the value is nearly zero. These values are large.
+              why: These values are far larger than their rounding errors, so their signs are reliable.
         steps:
           - title: Check what the guarantee assumes
             text: |
@@ -444,7 +444,7 @@ lessons:
         text: |
           A flat tangent never meets the axis, so the step is **undefined**. Tangents can send two estimates to each other, making a **cycle**. On a curve that flattens away from its root, each step can overshoot farther and **diverge**.
 
-          At a root of multiplicity $m$, as in $(x - r)^m$, the method **crawls**. Each error is multiplied by
+          At a root of multiplicity $m$, as in $(x - r)^m$, the method **crawls**. Near the root, each error is multiplied by about
           $$1 - \frac1m$$
           A double root only halves it. Taking $m$ times the usual step restores quadratic convergence.
     problems:

@@ -1,0 +1,20 @@
+agreed:
+  - third-midpoint.3
+  - bisections-for-width.3
+  - which-root-is-found.2
+  - bracketed-pole.1
+  - relative-tolerance-count.2
+  - newton-from-graph.3
+  - two-newton-steps.1
+  - secant-for-target.2
+  - two-secant-steps.1
+  - newton-steps-left.2
+  - newton-four-fates.1
+  - fixed-point-from-graph.1
+  - fixed-point-from-graph.2
+  - fixed-point-from-graph.3
+  - rank-rearrangements.1
+  - multiplicity-from-steps.1
+  - edge-of-convergence.3
+disagreed: []
+flagged: []
