@@ -628,7 +628,7 @@ lessons:
           - alt: A figure of eight lies along the negative real axis. Its left lobe, from @{fix(-K / 6, 2)} to @{-K / 10}, runs counterclockwise. Its right lobe, from there to the origin, runs clockwise.
             plot: |
               x -2.5..0.25 "Re" step=0.5
-              y -0.16..0.16 "Im" bare
+              y -0.18..0.18 "Im" bare
               axes height=190
               param -@{K}*(6+4*t^2)/((6+4*t^2)^2+(t-t^3)^2), -@{K}*(t-t^3)/((6+4*t^2)^2+(t-t^3)^2) on=-0.78..0.88 blue arrow
               param -@{K}*(6+4*t^2)/((6+4*t^2)^2+(t-t^3)^2), -@{K}*(t-t^3)/((6+4*t^2)^2+(t-t^3)^2) on=0.86..1.3 blue arrow

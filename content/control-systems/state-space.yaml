@@ -119,7 +119,7 @@ lessons:
           unit: h
           slips:
             - value: 1 / a
-              why: The diagonal entries are the poles only when the matrix is triangular.
+              why: That reads a pole from the diagonal. Each tank affects the other, which moves the poles away from those entries.
             - value: 1 / (tr - p)
               why: That belongs to the faster mode. The slower pole is the one nearer zero.
         verify: 'f(t, u) = [-a * u[1] + b * u[2], c * u[1] - d * u[2]]; v = ode(f, 0, [1e6, 1e6], 2.5); near(-v[1] / f(0, v)[1], answer, 0.005)'

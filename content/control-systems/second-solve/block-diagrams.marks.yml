@@ -1,0 +1,19 @@
+agreed:
+  - four-connections.2
+  - zero-of-opposed-paths.3
+  - loop-with-slow-sensor.2
+  - gain-for-closed-pole.3
+  - open-loop-from-closed.1
+  - moving-a-junction.1
+  - moving-a-junction.2
+  - rate-and-position-loops.2
+  - mason-shared-node.3
+  - overlapping-loops.3
+  - mason-two-paths.2
+  - disturbance-path.1
+  - gain-for-precision.2
+  - gain-against-hill.2
+  - plant-and-sensor-drift.2
+  - sensitivity-at-frequency.3
+disagreed: []
+flagged: []

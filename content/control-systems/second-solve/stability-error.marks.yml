@@ -1,0 +1,25 @@
+agreed:
+  - natural-motions.1
+  - unstable-plant-in-loop.1
+  - unstable-plant-in-loop.2
+  - unstable-plant-in-loop.3
+  - unstable-plant-in-loop.4
+  - routh-entry.3
+  - count-right-half-plane.1
+  - count-right-half-plane.2
+  - count-right-half-plane.3
+  - vanishing-row.1
+  - vanishing-row.2
+  - vanishing-row.3
+  - final-value-of-ramp-response.1
+  - which-really-settles.2
+  - largest-stable-gain.2
+  - frequency-at-the-limit.2
+  - window-of-gain.2
+  - match-error-constants.1
+  - step-error.1
+  - accelerating-target.3
+  - constant-from-closed-loop.1
+  - best-ramp-error.3
+disagreed: []
+flagged: []

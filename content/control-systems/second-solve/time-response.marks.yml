@@ -1,0 +1,20 @@
+agreed:
+  - four-kinds-of-damping.1
+  - model-from-step-plot.2
+  - damping-ratio-from-coefficients.1
+  - damping-after-feedback.3
+  - predict-final-reading.2
+  - poles-to-curves.1
+  - peak-of-step-response.2
+  - moving-the-poles.1
+  - moving-the-poles.2
+  - moving-the-poles.3
+  - poles-that-meet-specs.2
+  - settling-from-first-peak.2
+  - drop-the-fast-pole.1
+  - rank-by-settling.1
+  - zeros-to-curves.1
+  - slow-tail.1
+  - depth-of-undershoot.1
+disagreed: []
+flagged: []
