@@ -47,7 +47,7 @@ lessons:
             why: It breaks the box loose, and sliding friction is only 40 N.
           - text: A 45 N push
             why: The box still holds, so friction is 45 N, which is more than it gives while sliding.
-          - text: A 55 N push, with 20 N added on top
+          - text: A 55 N push, with a 20 N weight on the box
             why: The extra weight raises the limit to 60 N, so the box holds and friction is 55 N.
         verify: 'F(P, N) = P <= 0.5 * N ? P : 0.4 * N; F(30, 100) < F(70, 100) and F(70, 100) < F(45, 100) and F(45, 100) < F(55, 120)'
         steps:
@@ -74,7 +74,7 @@ lessons:
           X: P * cosd(t)
           holds: X < s * N
         prompt: |
-          A @{W} N crate is at rest on a level floor, with $\mu_s = @{s}$ and $\mu_k = @{k}$. A rope then pulls it with @{P} N at @{t}° above the horizontal. The crate does not tip. How large is the friction force?
+          A crate that weighs @{W} N is at rest on a level floor, with $\mu_s = @{s}$ and $\mu_k = @{k}$. A rope then pulls it with @{P} N at @{t}° above the horizontal. The crate does not tip. How large is the friction force?
         figures:
           - alt: A crate on a floor is pulled up and to the right by @{P} N, at @{t}° to the horizontal.
             diagram: |
@@ -462,7 +462,7 @@ lessons:
         prompt: |
           A column presses down with @{W} kN, and frictionless guides let it move only vertically. A light @{a}° wedge is driven under it. On **both** faces of the wedge, $\mu_s = @{s}$. What horizontal force $P$ starts to raise the column?
         figures:
-          - alt: A @{a}° wedge on a level floor is pushed by P toward its thin end, under a column that stands between rollers.
+          - alt: A wedge of @{a}° on a level floor is pushed by P toward its thin end, under a column that stands between rollers.
             diagram: |
               ground -0.5,0 9.5,0
               polygon 0,0 7.5,0 7.5,@{7.5 * tand(a)} fill orange
@@ -535,7 +535,7 @@ lessons:
           b: (90 + t) * pi / 180
           n: exp(s * b)
         prompt: |
-          A @{W} N load hangs from a light rope that passes over a fixed pipe, with $\mu_s = @{s}$. You pull the other end at @{t}° **below** the horizontal. What is the least pull that keeps the load from falling?
+          A load of @{W} N hangs from a light rope that passes over a fixed pipe, with $\mu_s = @{s}$. You pull the other end at @{t}° **below** the horizontal. What is the least pull that keeps the load from falling?
         figures:
           - alt: A rope rises vertically from a load on the left, passes over a round pipe, and leaves down and to the right at @{t}° below the horizontal.
             diagram: |
