@@ -138,7 +138,7 @@ lessons:
           - title: Find the time inside that range
             text: |
               Only @{fix(t - 0.038, 3)} s is there. Its hundredths digit, 6, rounds it up to @{t}.
-        takeaway: A rounded value stands for everything within half a unit of it, below as well as above.
+        takeaway: A rounded value stands for everything between the halfway marks on either side of it.
       - id: estimate-the-bill
         title: The error in an estimate
         skill: 2
@@ -483,7 +483,7 @@ lessons:
         let:
           k: floor(sqrt(A))
         prompt: |
-          A square floor has an area of @{A} m². Crates with a base of 1 m by 1 m are set on it in straight rows along the walls. How many whole crates fit in one layer?
+          A square floor has an area of @{A} m². Crates with a base of 1 m by 1 m are packed over the whole floor in straight rows, parallel to the walls. How many whole crates fit in one layer?
         number:
           answer: k^2
           slips:

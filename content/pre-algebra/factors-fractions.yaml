@@ -183,7 +183,7 @@ lessons:
     cards:
       - title: One amount has many names
         text: |
-          Multiplying or dividing the top and bottom of a fraction by the same number leaves its value alone. It only cuts the same amount into different pieces.
+          Multiplying or dividing the top and bottom of a fraction by the same number, other than zero, leaves its value alone. It only cuts the same amount into different pieces.
           $$\frac{15}{40} = \frac{15 \div 5}{40 \div 5} = \frac{3}{8}$$
           A fraction is in **lowest terms** when its top and bottom share no factor but 1.
       - title: Add pieces of one size
@@ -374,7 +374,7 @@ lessons:
           Flip only the number that you are dividing by.
     problems:
       - id: share-of-a-share
-        title: Part of part of a class
+        title: Part of part of a school
         skill: 5
         variants:
           - {a: 2, b: 3, c: 3, d: 5}
@@ -463,7 +463,7 @@ lessons:
           - title: Turn the result back into cups and eighths
             text: |
               Every 8 eighths make a cup, so this is $@{floor(p * q / 8)}\tfrac{@{mod(p * q, 8)}}{8}$ cups.
-        takeaway: Mixed numbers must become single fractions before they are multiplied.
+        takeaway: Write mixed numbers as single fractions before multiplying, so that no part is missed.
       - id: grow-or-shrink
         title: Ranking products and quotients
         skill: 6

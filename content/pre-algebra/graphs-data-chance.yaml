@@ -506,7 +506,7 @@ lessons:
               The cup was tossed $@{u} + @{s} = @{u + s}$ times.
           - title: Estimate the probability
             text: |
-              A cup is not even like a coin, so the results are our best guide.
+              Unlike the sides of a coin, the ways that a cup can land are not alike, so the results are our best guide.
               $$\frac{@{u}}{@{u + s}} = @{u / (u + s)}$$
           - title: Apply it to the new tosses
             text: |

@@ -173,7 +173,7 @@ lessons:
         steps:
           - title: Find the length of the shaft
             text: |
-              It runs @{-lo} m up to ground level and @{hi} m beyond.
+              It runs @{-lo} m up to an elevation of zero, and @{hi} m beyond.
               $$@{-lo} + @{hi} = @{gap}\ \text{m}$$
           - title: Take half of that length
             text: |

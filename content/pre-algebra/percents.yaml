@@ -366,7 +366,7 @@ lessons:
           - {P: 140, d: 15}
           - {P: 65, d: 40}
         prompt: |
-          A \$@{P} jacket is marked @{d}% off. What is its sale price?
+          A jacket priced at \$@{P} is marked @{d}% off. What is its sale price?
         number:
           answer: P - P * d / 100
           unit: $

@@ -364,7 +364,7 @@ lessons:
     cards:
       - title: Scale both amounts alike
         text: |
-          A **proportion** says that two ratios are equal. Both amounts are **multiplied** by the same factor; adding the same number to both would change the ratio.
+          A **proportion** says that two ratios are equal. Both amounts are **multiplied** by the same factor; adding the same number to both usually changes the ratio.
 
           If 2 tickets cost \$14, then 10 tickets are 5 times as many and cost $5 \times 14 = 70$ dollars. When the factor is awkward, find the amount for one first.
       - title: A scale is a rate
@@ -406,7 +406,7 @@ lessons:
           - title: Check with the cross products
             text: |
               In equal fractions, each top times the other bottom agrees: $@{a} \times @{k * b / g} = @{b} \times @{c}$.
-        takeaway: Equal ratios differ by a common multiplier, never by a common addition.
+        takeaway: To keep a ratio the same, multiply both of its numbers by one factor instead of adding to them.
       - id: trail-on-a-map
         title: A real distance from a map
         skill: 6

@@ -1,0 +1,20 @@
+agreed:
+  - name-the-point.2
+  - four-quadrants.1
+  - how-many-more.1
+  - fastest-growth.1
+  - fastest-growth.2
+  - fastest-growth.3
+  - cut-off-axis.1
+  - mean-rainfall.2
+  - median-of-six.1
+  - four-summaries.1
+  - mistyped-maximum.1
+  - raise-the-mean.1
+  - above-a-number.1
+  - least-to-most-likely.1
+  - expected-high-rolls.2
+  - dropped-cups.3
+  - unequal-spinner.2
+disagreed: []
+flagged: []

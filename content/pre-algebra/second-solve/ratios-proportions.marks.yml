@@ -1,0 +1,20 @@
+agreed:
+  - adults-to-children.1
+  - minutes-to-hours.2
+  - mixing-paint.2
+  - strongest-drink.1
+  - share-from-the-gap.3
+  - ounces-to-pounds.3
+  - best-rice.1
+  - best-rice.2
+  - best-rice.3
+  - saving-per-can.3
+  - dripping-tap.2
+  - cheese-two-labels.3
+  - missing-denominator.2
+  - trail-on-a-map.3
+  - extra-oats.3
+  - unitless-scale.1
+  - from-map-to-map.3
+disagreed: []
+flagged: []
