@@ -466,7 +466,7 @@ lessons:
           g: 1 - p / 100
           t: log(B / A) / log(g)
         prompt: |
-          A patient has @{A} mg of a drug in her blood, and the amount decays exponentially by @{p}% each hour. When does it reach @{B} mg?
+          A patient has @{A} mg of a drug in her blood, and the amount decays exponentially, ending each hour @{p}% lower than it began. When does it reach @{B} mg?
         number:
           answer: t
           decimals: 1

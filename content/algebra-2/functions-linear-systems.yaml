@@ -24,6 +24,7 @@ lessons:
             plot: |
               x -3..5 "x" step=1
               y -3..3 "y" step=1
+              axes equal
               fn abs(x - 1) - 2
               point 1,-2 "(1, −2)" right
     problems:
@@ -163,8 +164,8 @@ lessons:
         kind: chain
         variants:
           - {a: 2, h: 5, k: 6}
-          - {a: 3, h: 7, k: 12}
-          - {a: 4, h: 9, k: 20}
+          - {a: 1.5, h: 7, k: 6}
+          - {a: 1.6, h: 9, k: 8}
         prompt: |
           The front of a tent follows $y = @{k} - @{a}|x - @{h}|$, in feet, and the ground is $y = 0$. How wide is the tent at the ground?
         figures:
@@ -510,7 +511,7 @@ lessons:
         variants:
           - {H: 20, W: 16, a: 40, b: 30}
           - {H: 22, W: 26, a: 50, b: 60}
-          - {H: 28, W: 20, a: 30, b: 20}
+          - {H: 28, W: 20, a: 35, b: 25}
         let:
           X: (2 * H - W) / 3
           Y: (2 * W - H) / 3

@@ -128,7 +128,7 @@ lessons:
           - {r: 4, k: 6}
         prompt: |
           For what value of $x$ are these matrices equal?
-          $$\begin{bmatrix} x^2 \\ x^2 + @{k}x \end{bmatrix} \quad \begin{bmatrix} @{r^2} \\ @{r^2 - k * r} \end{bmatrix}$$
+          $$\begin{bmatrix} x^2 \\ x^2 + @{k}x \end{bmatrix} \ \text{ and } \ \begin{bmatrix} @{r^2} \\ @{r^2 - k * r} \end{bmatrix}$$
         number:
           answer: -r
           slips:

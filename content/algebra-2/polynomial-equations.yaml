@@ -179,6 +179,8 @@ lessons:
           In **long division**, divide the leading terms, multiply back, subtract, and repeat until what is left has a lower degree than the divisor.
 
           **Synthetic division** by $x - r$ is a shortcut on the coefficients, with 0 for any missing power. Bring down the first; then keep multiplying by $r$ and adding the next. The last result is the remainder.
+
+          To divide $x^2 + 3x - 4$ by $x - 2$, bring down 1. Then $3 + 2(1) = 5$ and $-4 + 2(5) = 6$, so the quotient is $x + 5$ and the remainder is 6.
       - title: A remainder is a value
         text: |
           Division says that $P(x) = (x - r)Q(x) + R$. Put in $x = r$, and the first term vanishes, so the remainder is simply $P(r)$.
@@ -268,7 +270,7 @@ lessons:
             - text: $x - @{k}$
               why: The @{k} is an output. The table says nothing about $P(@{k})$.
             - text: $x$
-              why: An input of zero is not a root. Dividing by $x$ leaves @{k}.
+              why: A factor needs an output of zero, not an input of zero. Dividing by $x$ leaves $P(0)$, which is @{k}.
         steps:
           - title: Say what a factor requires
             text: |

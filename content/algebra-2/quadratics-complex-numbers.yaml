@@ -185,7 +185,7 @@ lessons:
         text: |
           The number $i$ is defined by $i^2 = -1$. A **complex number** $a + bi$ has a real part $a$ and an imaginary part $b$.
 
-          Add and multiply as you would with any letter, and then replace each $i^2$ by $-1$. For example, $i(7 + i)$ is $7i + i^2$, which simplifies to $-1 + 7i$.
+          Add and multiply as you would with any letter, and then replace each $i^2$ by $-1$. For example, $i(7 + i)$ is $7i + i^2$, which simplifies to $-1 + 7i$. Since $i^4 = (-1)^2 = 1$, the powers of $i$ repeat in a cycle of four.
       - title: The conjugate makes it real
         text: |
           The **conjugate** of $a + bi$ is $a - bi$. Their product is the real number $a^2 + b^2$, because the middle terms cancel.

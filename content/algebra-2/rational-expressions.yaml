@@ -370,7 +370,7 @@ lessons:
         skill: 5
         variants:
           - {m: 5, n: 3, a: 4, b: 2}
-          - {m: 7, n: 4, a: 3, b: 3}
+          - {m: 7, n: 4, a: 3, b: 6}
           - {m: 6, n: 2, a: 5, b: 1}
         let:
           s: (n * a + m * b) / (m - n)
