@@ -120,7 +120,7 @@ lessons:
           - {r: 2, g: 10, b: 8, k: 5}
           - {r: 4, g: 11, b: 15, k: 8}
         prompt: |
-          A bag holds @{r} red, @{g} green and @{b} blue marbles. How many must you draw, without looking, to be certain of having @{k} of one color?
+          A bag holds @{r} red, @{g} green and @{b} blue marbles. What is the fewest that you must draw, without looking, to be certain of having @{k} of one color?
         number:
           answer: r + 2 * (k - 1) + 1
           slips:
@@ -153,7 +153,7 @@ lessons:
           pairs: (2 * n - s + 1) / 2
           lone: s - n - 1
         prompt: |
-          How many different integers must be picked from 1 to @{n} to guarantee that two of them add up to @{s}?
+          What is the fewest different integers that must be picked from 1 to @{n} to guarantee that two of them add up to @{s}?
         number:
           answer: pairs + lone + 1
           slips:
@@ -172,7 +172,7 @@ lessons:
               One pick from each box avoids the sum. With @{pairs + lone + 1} picks, two share a box.
         takeaway: Design the boxes so that any two objects in one box have the property you want.
       - id: shared-initials
-        title: Students who share a code
+        title: Identical answer sheets
         skill: 2
         kind: chain
         variants:
@@ -232,7 +232,7 @@ lessons:
           - left: Pick a team of three
             right: '84'
             why: Order is ignored, so divide 504 by the 6 orders of a team.
-          - left: Give three different jobs to three people
+          - left: Fill three different jobs, no one taking two
             right: '504'
             why: The jobs have 9, then 8, then 7 candidates.
           - left: Award three different prizes, repeats allowed

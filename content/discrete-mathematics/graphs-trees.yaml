@@ -26,7 +26,7 @@ lessons:
         text: |
           An **Euler circuit** uses every edge once and returns to its start. A connected graph has one exactly when every degree is even. With exactly two odd vertices, there is an open trail from one to the other instead.
 
-          A **Hamilton circuit** visits every vertex once. It has no such quick test, so find one or find an obstacle.
+          A **Hamilton circuit** visits every vertex once and returns to its start. It has no such quick test, so find one or find an obstacle.
     problems:
       - id: edges-from-degrees
         title: Cables in a network
@@ -79,7 +79,7 @@ lessons:
           - title: Build the remaining list
             text: |
               A five-cycle with one extra edge across it has degrees 3, 3, 2, 2, 2.
-        takeaway: An even degree sum is necessary for a graph, but it is not sufficient.
+        takeaway: An even degree sum is necessary for a simple graph, but it is not sufficient.
       - id: add-one-edge
         title: One edge short of a circuit
         skill: 2
@@ -186,7 +186,7 @@ lessons:
         text: |
           The **chromatic number** is the fewest colors that give adjacent vertices different colors. Proving it takes two halves: a coloring that works, and a reason why fewer colors cannot.
 
-          A set of $k$ mutually adjacent vertices needs $k$ colors. A cycle needs two if its length is even, and three if it is odd.
+          A **clique**, a set of $k$ mutually adjacent vertices, needs $k$ colors. A cycle needs two if its length is even, and three if it is odd.
     problems:
       - id: regions-from-degrees
         title: Regions of a planar drawing
@@ -240,7 +240,7 @@ lessons:
         steps:
           - title: Make the graph connected without changing its regions
             text: |
-              An edge between two components closes no loop. Adding @{c - 1} such edges brings the total to @{m + c - 1}.
+              An edge between two components closes no cycle. Adding @{c - 1} such edges brings the total to @{m + c - 1}.
           - title: Apply Euler's formula to the new graph
             text: |
               Its vertices are the same as before.
@@ -310,7 +310,7 @@ lessons:
               Use one color for A and C, one for B and D, one for E and one for H. That makes four.
         takeaway: An odd cycle can force more colors than the largest clique suggests.
       - id: exam-slots
-        title: Timetabling exams
+        title: Scheduling exams
         skill: 4
         kind: chain
         prompt: |
@@ -430,7 +430,7 @@ lessons:
         title: Growing a tree from one vertex
         skill: 6
         prompt: |
-          Run Prim's algorithm from A. Put these edges in the order in which it adds them.
+          Run Prim's algorithm from B. Put these edges in the order in which it adds them.
         figures: &weighted
           - alt: A graph with weights AB 6, AC 4, BC 3, BD 5, CE 8, CD 7 and DE 1.
             graph: |
@@ -441,21 +441,28 @@ lessons:
                 C -- E [label=8]; C -- D [label=7]; D -- E [label=1]
               }
         order:
-          - text: AC
-            why: It is the lighter of the two edges at A.
           - text: BC
-            why: It becomes available once C is in the tree.
+            why: It is the lightest of the three edges at B.
+          - text: AC
+            why: It becomes available once C is in the tree, and at 4 it beats BD.
           - text: BD
             why: At 5, it beats CD and CE.
           - text: DE
             why: It is the lightest of all, but must wait until the tree reaches D.
+        run:
+          python: |
+            E = list(zip([6, 4, 3, 5, 8, 7, 1], "AB AC BC BD CE CD DE".split()))
+            seen = {"B"}
+            while len(seen) < 5:
+                c, e = min((c, e) for c, e in E if len(seen & set(e)) == 1)
+                seen |= set(e); print(e)
         steps:
           - title: Compare only the edges at the start
             text: |
-              AC weighs 4 and AB weighs 6, so take AC.
+              BC weighs 3, BD weighs 5 and AB weighs 6, so take BC.
           - title: Keep choosing the lightest edge out of the tree
             text: |
-              From A and C it is BC, at 3. From A, B and C it is BD, at 5.
+              From B and C it is AC, at 4. From A, B and C it is BD, at 5.
           - title: Bring in the last vertex
             text: |
               E is reached by DE for 1, rather than by CE for 8.
@@ -507,7 +514,7 @@ lessons:
         skill: 6
         kind: chain
         variants:
-          - {ends: AB, w: 2, via: 'AC and BC', top: 4}
+          - {ends: AD, w: 3, via: 'AC, BC and BD', top: 5}
           - {ends: AE, w: 2, via: 'AC, BC, BD and DE', top: 5}
           - {ends: BE, w: 4, via: 'BD and DE', top: 5}
         prompt: |

@@ -14,11 +14,13 @@ lessons:
           A **proposition** is a statement that is either true or false. Connectives join propositions into larger ones.
 
           The negation $\neg p$ flips the value. The conjunction $p \land q$ needs both parts to be true. The disjunction $p \lor q$ needs at least one, so it is also true when both are.
+
+          A **truth table** has one row for each way to set the variables, so three variables need 8 rows.
       - title: A conditional is a promise
         text: |
           The conditional $p \to q$ is broken in just one case, when $p$ is true and $q$ is false. If $p$ is false, nothing was promised, and it counts as true.
 
-          English has many ways to say it. "If $p$ then $q$", "$p$ only if $q$", "$p$ is sufficient for $q$" and "$q$ is necessary for $p$" all mean the same.
+          English has many ways to say it. "If $p$ then $q$", "$p$ only if $q$", "$p$ is sufficient for $q$" and "$q$ is necessary for $p$" all mean the same. So does the **contrapositive**, $\neg q \to \neg p$, which is broken in the same one case.
     problems:
       - id: four-phrasings
         title: Four sentences in symbols
@@ -50,7 +52,7 @@ lessons:
               So "only if" is $a \to d$, and "whenever" is $d \to a$.
         takeaway: To aim a conditional, find the one situation that would break it.
       - id: unless-rule
-        title: A rule with an exception
+        title: A rule for merging
         skill: 1
         kind: chain
         prompt: |
@@ -406,7 +408,7 @@ lessons:
               Each quantifier flips and keeps its place, giving $\exists x\,\forall y\,\neg S(x, y)$.
           - title: Read it back
             text: |
-              There is one student who failed to solve each problem, so that student solved none.
+              There is a student for whom every problem went unsolved, so that student solved none.
         takeaway: A negation is true in exactly the cases where the original is false.
       - id: count-the-witnesses
         title: Values that satisfy a predicate

@@ -183,6 +183,8 @@ lessons:
           An **inverse** of $a$ modulo $m$ is a number whose product with $a$ leaves remainder 1. It exists exactly when $\gcd(a, m) = 1$, and running Euclid's divisions backward finds it.
 
           Modulo 5, the inverse of 2 is 3. So multiplying $2x \equiv 4$ by 3 gives $x \equiv 12$, which reduces to 2.
+
+          In general, let $d = \gcd(a, m)$. Then $ax \equiv b$ has $d$ solutions modulo $m$ if $d$ divides $b$, and none otherwise.
     problems:
       - id: three-divisions
         title: A greatest common divisor
@@ -350,7 +352,7 @@ lessons:
     cards:
       - title: The Chinese remainder theorem
         text: |
-          If two moduli share no factor, every pair of remainders occurs exactly once modulo their product.
+          If two moduli share no factor above 1, every pair of remainders occurs exactly once modulo their product.
 
           To find a number that leaves 1 on division by 3 and 2 on division by 4, walk through 2, 6, 10 until one fits. That is 10, and the other solutions differ from it by multiples of 12.
       - title: Fermat's little theorem

@@ -179,6 +179,8 @@ lessons:
           The statement $p \to q$ is equivalent to its **contrapositive** $\neg q \to \neg p$. Use it when the negated conclusion is easier to calculate with.
 
           To prove "if $n^2$ is even, then $n$ is even", assume that $n$ is odd and show that its square is odd. Remember that negating an OR gives an AND.
+
+          The **converse** $q \to p$ and the **inverse** $\neg p \to \neg q$ are different claims, and may be false when the original is true.
       - title: Contradiction
         text: |
           In a proof by **contradiction**, you suppose that the claim is false and reason until you reach something impossible.
@@ -190,7 +192,7 @@ lessons:
         skill: 3
         kind: recall
         prompt: |
-          Start from "if $x$ is rational, then $x^2$ is rational". Match each related statement to its name.
+          For real $x$, start from "if $x$ is rational, then $x^2$ is rational". Match each related statement to its name.
         match:
           - left: If $x^2$ is irrational, so is $x$
             right: Contrapositive

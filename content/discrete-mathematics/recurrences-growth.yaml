@@ -199,7 +199,7 @@ lessons:
         text: |
           The **generating function** of a sequence is the power series that has $a_n$ as the coefficient of $x^n$. The key example is the geometric series.
           $$\frac{1}{1 - rx} = 1 + rx + r^2x^2 + \cdots$$
-          Multiplying a series by $x^k$ moves every term $k$ places later, and adding two series adds their sequences.
+          Multiplying a series by $x^k$ moves every term $k$ places later, and adding two series adds their sequences. To multiply two series, pair every term of one with every term of the other, and collect equal powers.
     problems:
       - id: general-solutions
         title: Forms of the solution
@@ -493,7 +493,7 @@ lessons:
         skill: 6
         kind: chain
         variants:
-          - {c: 7, b: 2, k: 2}
+          - {c: 6, b: 2, k: 2}
           - {c: 5, b: 2, k: 3}
           - {c: 11, b: 3, k: 2}
         prompt: |

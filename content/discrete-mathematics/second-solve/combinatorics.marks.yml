@@ -1,0 +1,19 @@
+agreed:
+  - no-equal-neighbors.3
+  - at-least-one-digit.1
+  - even-distinct-digits.2
+  - guaranteed-color.3
+  - forced-pair.1
+  - shared-initials.1
+  - four-ways-to-pick.1
+  - mixed-panel.2
+  - rearrange-a-word.3
+  - paths-around-a-block.2
+  - ones-kept-apart.2
+  - solutions-with-minimums.3
+  - three-languages.1
+  - multiples-of-any.3
+  - digit-sum.3
+  - box-of-bagels.2
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - four-phrasings.1
+  - unless-rule.1
+  - the-false-row.1
+  - count-true-rows.2
+  - negated-conditional.1
+  - collapse-four-formulas.1
+  - name-the-flaw.1
+  - name-the-flaw.2
+  - name-the-flaw.3
+  - what-must-follow.1
+  - three-islanders.1
+  - true-over-integers.1
+  - negate-in-words.1
+  - count-the-witnesses.3
+  - negate-with-conditional.1
+  - not-eventually-zero.1
+  - chain-of-implications.4
+disagreed: []
+flagged: []
