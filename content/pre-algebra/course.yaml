@@ -1,7 +1,6 @@
 title: Pre-Algebra
 field: maths
 order: 1
-draft: true
 areas:
   - id: integers-operations
     title: Integers and Operations
