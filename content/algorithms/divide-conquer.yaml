@@ -284,7 +284,7 @@ lessons:
 
           This is the tree for $T(n) = 2T(n/2) + n^2$ with $T(1) = 1$. Its levels give $T(4) = 16 + 8 + 4 = 28$.
 
-          If the level totals shrink by a fixed factor, the root sets the growth rate. If they grow by one, the leaves do. If they are equal, multiply by the number of levels.
+          If the level totals shrink by a fixed factor, the root sets the growth rate. If they grow by a fixed factor, the leaves do. If they are equal, multiply by the number of levels.
         figures:
           - alt: A root with work 16 has two children with work 4. Each of those has two leaves with work 1.
             graph: |

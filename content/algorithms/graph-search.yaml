@@ -744,4 +744,4 @@ lessons:
           - title: Show that this many are enough
             text: |
               Add the edges @{added}. Every vertex is then on a round trip through the central cycle.
-        takeaway: To make a DAG of components strongly connected, you need as many edges as it has sources or sinks, whichever is more.
+        takeaway: To make a DAG of two or more components strongly connected, you need as many edges as it has sources or sinks, whichever is more.

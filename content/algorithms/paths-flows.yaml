@@ -28,7 +28,7 @@ lessons:
         text: |
           The **Bellman-Ford algorithm** allows negative weights. Each **pass** relaxes every edge in a fixed order, using the latest estimates. A distance is correct once the edges of its shortest path have been relaxed in path order.
 
-          For a path P, Q, R, relaxing QR before PQ needs two passes, while the other order needs one. A path has at most $V - 1$ edges, so that many passes are enough.
+          For a path P, Q, R, relaxing QR before PQ needs two passes, while the other order needs one. A shortest path need not repeat a vertex, so it has at most $V - 1$ edges, and that many passes are enough.
 
           If one more pass still lowers an estimate, the source can reach a **negative cycle**, whose weights add up to less than 0.
     problems:

@@ -1,0 +1,21 @@
+agreed:
+  - probes-for-a-missing-key.1
+  - multiplications-for-a-power.3
+  - costliest-exponent.3
+  - average-probes.1
+  - search-without-an-end.1
+  - four-recursive-plans.1
+  - work-on-one-level.3
+  - recurrence-from-code.1
+  - whole-tree-total.2
+  - uneven-split.1
+  - uneven-split.2
+  - four-master-cases.1
+  - karatsuba-assembly.2
+  - strassen-with-a-cutoff.2
+  - which-improvement-counts.1
+  - which-improvement-counts.2
+  - which-improvement-counts.3
+  - beating-karatsuba.2
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - recurrence-for-fewest-coins.1
+  - one-more-table-entry.3
+  - order-of-memo-entries.1
+  - calls-saved-by-a-memo.2
+  - distinct-subproblems.2
+  - loops-in-the-wrong-order.1
+  - one-knapsack-cell.2
+  - items-from-a-table.1
+  - cuts-from-best-values.1
+  - whole-knapsack-table.1
+  - one-row-the-wrong-way.3
+  - next-edit-row.1
+  - lcs-length.3
+  - edit-distance-of-words.3
+  - lines-in-a-diff.3
+  - weighted-edits.1
+disagreed: []
+flagged: []
