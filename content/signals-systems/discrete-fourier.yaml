@@ -211,7 +211,7 @@ lessons:
           right: {value: '[C, B, D]'}
           wrong:
             - value: '[C, -B, D]'
-              why: That uses only the size of the gain. Just past the first null it is negative, which inverts the tone.
+              why: That uses only the size of the gain. Between the first and second nulls it is negative, which inverts the tone.
             - value: '[C, B, N / 2]'
               why: The delays in the window run from 0 to @{N - 1}, so their center is @{D}.
             - value: '[C * N, B * N, D]'

@@ -147,7 +147,7 @@ lessons:
           N: fz / f0
           A: V * pi / (2 * sin(pi / N))
         prompt: |
-          A voltage switches between 0 and $A$, and is high for less than half of each period. Its fundamental is a @{f0} kHz sinusoid with a **peak amplitude** of @{V} V. The lowest missing harmonic is at @{fz} kHz. What is $A$?
+          A voltage switches between 0 and $A$, and is high for one stretch lasting less than half of each period. Its fundamental is a @{f0} kHz sinusoid with a **peak amplitude** of @{V} V. The lowest missing harmonic is at @{fz} kHz. What is $A$?
         number:
           answer: A
           decimals: 2
@@ -161,7 +161,7 @@ lessons:
         steps:
           - title: Get the duty cycle from the missing line
             text: |
-              Harmonic $@{fz}/@{f0} = @{N}$ is the first for which $kd$ is an integer. With $d$ below one half, that means $d = 1/@{N}$.
+              Harmonic $@{fz}/@{f0} = @{N}$ is the first for which $kd$ is an integer. So in lowest terms $d$ has a denominator of @{N}, and the only such fraction below one half is $1/@{N}$.
           - title: Write the fundamental's amplitude
             text: |
               A real sinusoid combines $c_1$ and $c_{-1}$.

@@ -27,7 +27,7 @@ lessons:
               text 1.5,1 "ROC"
       - title: Build on a few pairs
         text: |
-          For signals that start at zero, a step gives $1/s$, $\cos bt$ gives $s/(s^2 + b^2)$, and $\sin bt$ gives $b/(s^2 + b^2)$.
+          For signals that switch on at time zero, a step gives $1/s$, $\cos bt$ gives $s/(s^2 + b^2)$, and $\sin bt$ gives $b/(s^2 + b^2)$.
 
           | Signal | Transform |
           |---|---|
@@ -36,7 +36,7 @@ lessons:
           | $x'(t)$ | $sX(s)$ |
           | $t\,x(t)$ | $-X'(s)$ |
 
-          So the ramp $t\,u(t)$ gives $1/s^2$, and $te^{-t}u(t)$ gives $1/(s + 1)^2$. The delay rule applies only when **every** $t$ has become $t - T$.
+          So the ramp $t\,u(t)$ gives $1/s^2$, and $te^{-t}u(t)$ gives $1/(s + 1)^2$. The delay rule applies only when **every** $t$ has become $t - T$, and $x'$ includes an impulse at each jump.
     problems:
       - id: four-regions
         title: Where four transforms converge
@@ -132,7 +132,7 @@ lessons:
             text: |
               The step is delayed but the ramp is not, so rewrite its factor.
               $$@{m}t = @{m}(t - @{T}) + @{m * T}$$
-          - title: Transform the version that starts at zero
+          - title: Transform the version that starts at time zero
             text: |
               That is $(@{m}t + @{m * T})\,u(t)$, a ramp on top of a step.
               $$\frac{@{m}}{s^2} + \frac{@{m * T}}{s} = \frac{@{m * T}s + @{m}}{s^2}$$

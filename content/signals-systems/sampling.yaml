@@ -557,7 +557,7 @@ lessons:
         let:
           fi: fs - f0
         prompt: |
-          A converter plays samples of a @{f0} kHz sinusoid at @{fs} kHz, holding each for one full sample period. No other filter follows. By how many decibels is the strongest image in the output weaker than the wanted tone in the output?
+          A converter plays samples of a sinusoid of @{f0} kHz at a rate of @{fs} kHz, holding each for one full sample period. No other filter follows. By how many decibels is the strongest image in the output weaker than the wanted tone in the output?
         number:
           answer: 20 * log10(fi / f0)
           decimals: 1

@@ -212,7 +212,7 @@ lessons:
           $$H(z) = \frac{1}{1 - 0.5z^{-1}}$$
           Feedback terms change sign on their way into the denominator.
 
-          A stable system multiplies a lasting input $z^n$ by $H(z)$. So a constant is multiplied by $H(1)$, here 2, and the alternating sequence $(-1)^n$ by $H(-1)$, here $2/3$.
+          A stable system multiplies a lasting input $z^n$ with $|z| = 1$ by $H(z)$. So a constant is multiplied by $H(1)$, here 2, and the alternating sequence $(-1)^n$ by $H(-1)$, here $2/3$.
       - title: Write an equation at each adder
         text: |
           In a block diagram, a box marked $z^{-1}$ delays by one sample, a box with a number multiplies by it, and a circle adds its inputs.

@@ -1,0 +1,20 @@
+agreed:
+  - symmetric-sequence.3
+  - decay-magnitude.1
+  - average-gain.2
+  - null-two-tones.2
+  - tone-in-a-sidelobe.3
+  - four-bins.2
+  - fft-size-for-spacing.2
+  - read-a-dft-plot.2
+  - sample-from-three-bins.3
+  - dft-of-a-shift.3
+  - circular-sample.3
+  - record-without-leakage.1
+  - unspoiled-outputs.1
+  - pick-a-window.1
+  - pick-a-window.2
+  - pick-a-window.3
+  - padded-main-lobe.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - read-four-coefficients.2
+  - value-from-coefficients.1
+  - two-level-wave.3
+  - pulse-from-spectrum.3
+  - squared-signal.2
+  - terms-from-shape.1
+  - terms-from-shape.2
+  - terms-from-shape.3
+  - phase-after-delay.1
+  - complete-the-wave.1
+  - cancel-with-a-copy.1
+  - triangle-by-derivative.3
+  - power-from-lines.1
+  - two-terms-through-lowpass.2
+  - pick-out-a-harmonic.3
+  - power-in-the-rest.1
+  - power-after-a-filter.1
+disagreed: []
+flagged: []

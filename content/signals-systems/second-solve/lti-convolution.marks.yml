@@ -1,0 +1,21 @@
+agreed:
+  - classify-four-systems.1
+  - causal-and-invertible.1
+  - causal-and-invertible.2
+  - causal-and-invertible.3
+  - causal-and-invertible.4
+  - only-one-memoryless.1
+  - staircase-input.1
+  - two-experiments.1
+  - one-output-sample.2
+  - window-on-a-ramp.3
+  - undo-a-convolution.2
+  - pulse-into-a-decay.3
+  - rectangle-from-trapezoid.3
+  - four-impulse-responses.1
+  - three-block-network.2
+  - worst-case-output.2
+  - echo-canceler.3
+  - cancel-a-tail.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - four-z-regions.1
+  - late-geometric.2
+  - sample-by-division.1
+  - closed-form-inverse.2
+  - ring-inverse.1
+  - equations-to-functions.1
+  - read-a-shared-delay.2
+  - settled-output.2
+  - nested-loop-gain.1
+  - equation-from-step-response.3
+  - pick-the-stable-filter.1
+  - type-from-the-plot.1
+  - type-from-the-plot.2
+  - type-from-the-plot.3
+  - rank-the-decays.1
+  - notch-from-coefficients.2
+  - largest-loop-gain.3
+disagreed: []
+flagged: []
