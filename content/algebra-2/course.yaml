@@ -1,7 +1,6 @@
 title: Algebra II
 field: maths
 order: 4
-draft: true
 areas:
   - id: functions-linear-systems
     title: Functions and Linear Systems
