@@ -223,7 +223,7 @@ lessons:
           $$e^{-k\mu^2t}$$
           Expand the starting temperature in these sines, and attach each one's factor. Narrow ripples vanish first.
 
-          If the ends are held at other temperatures, the rod settles to the straight line between them. Subtract that line, and expand only what is left. With $k = 1$, $L = \pi$ and the start $x + \sin 2x$, the solution is $x + e^{-4t}\sin 2x$.
+          If the ends are held at other temperatures, the rod settles to the straight line between them. Subtract that line, and expand only what is left. With $k = 1$, $L = \pi$, ends held at 0 and $\pi$, and the start $x + \sin 2x$, the solution is $x + e^{-4t}\sin 2x$.
     problems:
       - id: equation-left-for-time
         title: What separation leaves behind

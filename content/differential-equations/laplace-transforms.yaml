@@ -121,7 +121,7 @@ lessons:
           Which function has this Laplace transform?
           $$\frac{@{poly(N, "s")}}{@{poly([1, -p - q, p * q], "s")}}$$
         choice:
-          show: '$@{coef(it[1], "e")}^{@{it[2]}t} @{term(it[3], "e")}^{@{it[4]}t}$'
+          show: '$@{coef(it[1])}e^{@{it[2]}t} @{it[3] < 0 ? "-" : "+"} @{coef(abs(it[3]))}e^{@{it[4]}t}$'
           right: {value: '[A, p, B, q]'}
           wrong:
             - value: '[A, -p, B, -q]'
@@ -143,7 +143,7 @@ lessons:
           - title: Invert term by term
             text: |
               Each root becomes an exponent.
-              $$@{coef(A, "e")}^{@{p}t} @{term(B, "e")}^{@{q}t}$$
+              $$@{coef(A)}e^{@{p}t} @{signed(B)}e^{@{q}t}$$
         takeaway: The roots of a transform's denominator are the exponents of the function.
       - id: invert-completed-square
         title: Inverting a quotient that does not factor

@@ -38,7 +38,7 @@ lessons:
           Which function solves this equation with $y(0) = @{s}$ and $y'(0) = @{v}$?
           $$y'' @{term(-p - q, "y'")} @{term(p * q, "y")} = 0$$
         choice:
-          show: '$@{coef(it[1], "e")}^{@{it[2]}t} @{term(it[3], "e")}^{@{it[4]}t}$'
+          show: '$@{coef(it[1])}e^{@{it[2]}t} @{it[3] < 0 ? "-" : "+"} @{coef(abs(it[3]))}e^{@{it[4]}t}$'
           right: {value: '[A, p, B, q]'}
           wrong:
             - value: '[B, p, A, q]'
@@ -69,7 +69,7 @@ lessons:
           - {a: 4, b: 5, c: 2}
           - {a: 3, b: 2, c: 9}
         prompt: |
-          The functions $y_1$ and $y_2$ are independent solutions of a second-order homogeneous linear equation. For what constant $k$ do $u$ and $v$ **fail** to be independent?
+          The functions $y_1$ and $y_2$ are independent solutions of $y'' + py' + qy = 0$. For what constant $k$ do $u$ and $v$ **fail** to be independent?
           $$\begin{aligned} u &= @{a}y_1 - @{b}y_2 \\ v &= @{c}y_1 + ky_2 \end{aligned}$$
         number:
           answer: -b * c / a

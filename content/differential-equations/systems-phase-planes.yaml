@@ -116,7 +116,7 @@ lessons:
           What is $x(t)$, if $x(0) = @{A + B}$ and $y(0) = @{2 * A - B}$?
           $$\begin{aligned} x' &= @{lincomb([a, b], ["x", "y"])} \\ y' &= @{lincomb([2 * b, d], ["x", "y"])} \end{aligned}$$
         choice:
-          show: '$@{coef(it[1], "e")}^{@{p}t} @{term(it[2], "e")}^{@{q}t}$'
+          show: '$@{coef(it[1])}e^{@{p}t} @{it[2] < 0 ? "-" : "+"} @{coef(abs(it[2]))}e^{@{q}t}$'
           right: {value: '[A, B]'}
           wrong:
             - value: '[B, A]'
@@ -680,4 +680,4 @@ lessons:
           - title: Read the sign
             text: |
               @{a == 0 ? "The distance never changes. These cubic terms alter only the speed of rotation, so the paths are circles." : (a > 0 ? "The distance grows everywhere but at the origin, so the rotating solutions spiral outward." : "The distance shrinks everywhere but at the origin, so the rotating solutions spiral inward.")}
-        takeaway: When the linearization is a center, the nonlinear terms decide whether the equilibrium attracts or repels.
+        takeaway: When the linearization is a center, the nonlinear terms decide whether the equilibrium attracts, repels or does neither.

@@ -1,0 +1,19 @@
+agreed:
+  - series-at-a-jump.3
+  - one-free-end.1
+  - sawtooth-coefficient.1
+  - eigenvalue-with-drift.1
+  - harmonic-near-resonance.2
+  - equation-left-for-time.2
+  - which-equation-separates.2
+  - time-factor-with-loss.2
+  - two-fading-modes.2
+  - ends-at-two-temperatures.2
+  - time-for-center-to-cool.2
+  - frequency-of-pictured-mode.3
+  - struck-string.1
+  - plate-with-warm-base.3
+  - center-of-square.2
+  - plucked-string-later.2
+disagreed: []
+flagged: []

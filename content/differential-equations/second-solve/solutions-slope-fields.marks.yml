@@ -1,0 +1,20 @@
+agreed:
+  - order-and-linearity.2
+  - pick-from-family.2
+  - which-function-solves.1
+  - power-law-solution.3
+  - third-solution-from-two.3
+  - equation-from-field.1
+  - equation-from-field.2
+  - equation-from-field.3
+  - classify-equilibria.1
+  - long-run-limit.2
+  - shape-at-level-mark.3
+  - line-that-attracts.1
+  - two-euler-steps.2
+  - where-uniqueness-may-fail.2
+  - guaranteed-interval.1
+  - largest-decaying-step.3
+  - trapped-between-solutions.3
+disagreed: []
+flagged: []
