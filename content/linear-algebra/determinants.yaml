@@ -16,7 +16,7 @@ lessons:
           Add the results with signs that follow a checkerboard, starting with a plus at the top left.
       - title: Three operations, three effects
         text: |
-          Swapping two rows changes the sign of a determinant. Multiplying one row by $k$ multiplies it by $k$. Adding a multiple of one row to another leaves it alone.
+          Swapping two rows changes the sign of a determinant. Multiplying one row by $k$ multiplies it by $k$. Adding a multiple of one row to another leaves it alone. The same three rules hold for columns.
 
           The determinant of a triangular matrix is the product of its diagonal. So elimination is the quick way to handle a large matrix.
     problems:
@@ -318,7 +318,7 @@ lessons:
               It factors as $@{factor(s, "k")}@{factor(r, "k")}$, so $k$ is @{s} or @{r}.
         takeaway: A square homogeneous system has nonzero solutions exactly when its determinant is zero.
       - id: odd-skew-symmetric
-        title: A matrix that must be singular
+        title: A matrix that transposing negates
         skill: 3
         kind: chain
         prompt: |

@@ -186,7 +186,7 @@ lessons:
           At least one free variable must appear. If none does, the number was not an eigenvalue. Any nonzero multiple of an eigenvector is an equally good answer.
       - title: When a matrix is diagonalizable
         text: |
-          A matrix is **diagonalizable** when its eigenvectors can form a basis. Different eigenvalues always give independent eigenvectors, so only a repeated root can cause a shortage.
+          A matrix is **diagonalizable** when its eigenvectors can form a basis. Different eigenvalues always give independent eigenvectors, so if complex numbers are allowed, only a repeated root can cause a shortage.
 
           A root that is repeated $k$ times has an eigenspace of dimension from 1 to $k$. Diagonalizing needs the full $k$ for every root.
     problems:
@@ -222,7 +222,7 @@ lessons:
           - title: Pick a convenient solution
             text: |
               Taking $x = @{b}$ avoids fractions, and gives $(@{b}, @{L - a})$.
-        takeaway: To solve one equation in two unknowns, swap the coefficients and change one sign.
+        takeaway: To solve $ax + by = 0$, swap the coefficients and change one sign.
       - id: eigenspaces-of-a-mirror
         title: Eigenvectors of a reflection
         skill: 3
@@ -337,7 +337,7 @@ lessons:
           - title: Match the ratio
             text: |
               The first is @{a / (M - L)} times the second, so $k = @{a * b / (M - L)}$.
-        takeaway: A double eigenvalue must lower the rank by two.
+        takeaway: A matrix with a double eigenvalue is diagonalizable only if $A - \lambda I$ has two free variables.
   - id: powers-and-the-long-run
     title: Powers and the Long Run
     cards:
@@ -350,7 +350,7 @@ lessons:
         text: |
           When $\mathbf{x}_{n+1} = A\mathbf{x}_n$, a part with $|\lambda| < 1$ dies away, a part with $\lambda = 1$ stays fixed, and a part with $|\lambda| > 1$ grows.
 
-          If one eigenvalue is larger in size than all the others, almost every start lines up with its eigenvector. A complex pair makes the state circle as it grows or shrinks.
+          If one eigenvalue is larger in size than all the others, almost every start lines up with its eigenvector. A complex pair $a \pm bi$ has the size $\sqrt{a^2 + b^2}$, and makes the state circle as it grows or shrinks.
     problems:
       - id: power-on-a-mixture
         title: A power applied to a vector
@@ -437,7 +437,7 @@ lessons:
           - title: Use the type of eigenvalue to describe the growth
             text: |
               A negative factor flips the state at each step. The complex pair turns it around the origin.
-        takeaway: Stability depends on the sizes of the eigenvalues, not on their signs or real parts.
+        takeaway: Under repeated multiplication, growth or decay depends on the sizes of the eigenvalues, not on their signs or real parts.
       - id: steady-population
         title: Where the bikes end up
         skill: 6

@@ -13,10 +13,10 @@ lessons:
         text: |
           An **augmented matrix** has one row for each equation, one column for each variable, and a last column for the right sides.
 
-          Three row operations leave the solutions unchanged: swap two rows, multiply a row by a nonzero number, or add a multiple of one row to another.
+          Three row operations leave the solutions unchanged: swap two rows, multiply a row by a nonzero number, or add a multiple of one row to another. They also keep every relation among the columns, so a column that is twice another stays twice that one.
       - title: The reduced form
         text: |
-          The first nonzero entry of a row is its **pivot**. In **reduced row echelon form**, the pivots step to the right, each is a 1, each is alone in its column, and zero rows come last.
+          The first nonzero entry of a row is its **pivot**. In **echelon form**, the pivots step to the right and zero rows come last. In **reduced row echelon form**, each pivot is also a 1, and the only nonzero entry in its column.
           $$\begin{bmatrix} 1 & 0 & 8 \\ 0 & 1 & 9 \end{bmatrix}$$
           As an augmented matrix, this one simply says $x = 8$ and $y = 9$.
     problems:
@@ -178,7 +178,7 @@ lessons:
               $$\mathbf{a}_3 = @{lincomb([-p / r, -q / r], ["\mathbf{a}_1", "\mathbf{a}_2"])}$$
           - title: Use the form of the pivot columns
             text: |
-              The first two reduce to $\mathbf{e}_1$ and $\mathbf{e}_2$. So the third simply lists these weights, and its second entry is @{-q / r}.
+              The first two both get pivots, and reduce to a lone 1 in row 1 and a lone 1 in row 2. So the third simply lists these weights, and its second entry is @{-q / r}.
         takeaway: A nonpivot column of the reduced form shows how to build that column from the pivot columns.
   - id: how-many-solutions
     title: None, One or Many
@@ -195,7 +195,7 @@ lessons:
           Suppose that the last row says $(k - 1)y = 5$. For most values of $k$ it determines $y$. For $k = 1$ the left side vanishes while the right does not, so there is no solution.
     problems:
       - id: read-echelon-forms
-        title: Three echelon forms
+        title: Four echelon forms
         skill: 3
         prompt: |
           The echelon form of an augmented matrix has 4 rows and 4 columns. Match its pivot columns to the solution set.
@@ -348,7 +348,7 @@ lessons:
         text: |
           A **linear combination** of vectors is a sum of multiples of them, and their **span** is the set of all such combinations.
 
-          Asking whether $\mathbf{b}$ is in the span is a linear system. Put the given vectors in the columns, put $\mathbf{b}$ last, and solve for the weights.
+          Asking whether $\mathbf{b}$ is in the span is a linear system. Put the given vectors in the columns, put $\mathbf{b}$ last, and solve for the weights. In short, this is $A\mathbf{x} = \mathbf{b}$, where $A\mathbf{x}$ combines the columns of $A$ with the weights in $\mathbf{x}$.
     problems:
       - id: line-of-solutions
         title: A line of solutions
@@ -425,18 +425,18 @@ lessons:
           - {a: 60, b: 15, c: 50}
         prompt: |
           Four traffic flows, none negative, satisfy these equations. What is the largest possible $x_1$?
-          $$\begin{aligned} x_1 + x_4 &= @{a} \\ x_1 + x_2 &= @{a - b} \\ x_3 - x_2 &= @{b + c} \end{aligned}$$
+          $$\begin{aligned} x_1 + x_4 &= @{a} \\ x_2 - x_4 &= @{c} \\ x_2 - x_3 &= @{b + c} \end{aligned}$$
         number:
           answer: a - b
           slips:
             - value: a
-              why: That sets $x_4$ to zero, which would make $x_2$ negative.
+              why: That sets $x_4$ to zero, which would make $x_3$ negative.
         run:
-          python: print(max(p for p in range(200) for q in range(200) if p <= @{a} and p + q == @{a - b}))
+          python: print(max(p for p in range(200) for q in range(200) if p + q == @{a} and q + @{c} >= @{b + c}))
         steps:
           - title: Write every flow in terms of one parameter
             text: |
-              With $x_4 = t$, we get $x_1 = @{a} - t$, then $x_2 = t - @{b}$, then $x_3 = t + @{c}$.
+              With $x_4 = t$, we get $x_1 = @{a} - t$, then $x_2 = t + @{c}$, then $x_3 = x_2 - @{b + c} = t - @{b}$.
           - title: Keep all the flows nonnegative
             text: |
               That confines the parameter to $@{b} \le t \le @{a}$.

@@ -18,14 +18,15 @@ lessons:
         text: |
           A linear map is fixed by what it does to the standard basis. The images of $\mathbf{e}_1 = (1, 0)$ and $\mathbf{e}_2 = (0, 1)$ are the **columns** of its standard matrix.
 
-          The map shown here sends the unit square to the shaded parallelogram. Its matrix has columns $(2, 0)$ and $(1, 1)$.
+          The map shown here sends the dashed unit square to the shaded parallelogram. Its matrix has columns $(2, 0)$ and $(1, 1)$.
         figures:
-          - alt: A parallelogram has edges from the origin to (2, 0) and to (1, 1).
+          - alt: A dashed unit square overlaps a parallelogram with edges from the origin to (2, 0) and to (1, 1).
             plot: |
               x -1..4 "x" step=1
               y -1..2 "y" step=1
               axes equal
               polygon 0,0 2,0 3,1 1,1 fill
+              rect 0,0 1,1 dashed green
               arrow 0,0 2,0 orange
               arrow 0,0 1,1 orange
     problems:
@@ -235,7 +236,7 @@ lessons:
         title: Tracking a point
         skill: 3
         prompt: |
-          The point P is rotated 90° counterclockwise about the origin, and then reflected in the $x$-axis. Where does it end up?
+          The matrix $R$ rotates the plane 90° counterclockwise about the origin, and $F$ reflects it in the $x$-axis. Where does the product $FR$ send the point P?
         figures:
           - alt: P is at (3, 1). J is at (−1, 3), K at (1, 3), L at (−1, −3) and M at (1, −3).
             plot: |
@@ -252,13 +253,13 @@ lessons:
             - text: Point J
               why: That is its position before the reflection.
             - text: Point K
-              why: That comes from reflecting first and rotating second.
+              why: That reflects first and rotates second, which is the product $RF$.
             - text: Point M
               why: That is a clockwise quarter turn with no reflection.
         steps:
-          - title: Apply the rotation
+          - title: Apply the factor that acts first
             text: |
-              It sends $(x, y)$ to $(-y, x)$, so $(3, 1)$ goes to $(-1, 3)$.
+              In $FR\mathbf{x}$, the rotation is next to the input. It sends $(x, y)$ to $(-y, x)$, so $(3, 1)$ goes to $(-1, 3)$.
           - title: Apply the reflection to the result
             text: |
               It negates the second coordinate, giving $(-1, -3)$, which is L.

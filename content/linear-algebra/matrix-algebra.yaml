@@ -11,7 +11,7 @@ lessons:
     cards:
       - title: A product mixes columns
         text: |
-          The vector $A\mathbf{x}$ is a combination of the columns of $A$, with the entries of $\mathbf{x}$ as weights. Each column of $AB$ is $A$ times the matching column of $B$.
+          The vector $A\mathbf{x}$ is a combination of the columns of $A$, with the entries of $\mathbf{x}$ as weights. Each column of $AB$ is $A$ times the matching column of $B$. So each entry is a row of $A$ times a column of $B$: multiply matching entries and add. An $m \times n$ matrix has $m$ rows and $n$ columns.
 
           Brackets can be moved, so $(AB)C = A(BC)$. Factors cannot be swapped, because $AB$ and $BA$ usually differ.
       - title: Flipping a matrix
@@ -494,7 +494,7 @@ lessons:
         steps:
           - title: Solve the lower system from the top down
             text: |
-              Write $\mathbf{y}$ for $U\mathbf{x}$. Then $y_1 = @{r}$, and
+              Call the factors $L$ and $U$, and write $\mathbf{y}$ for $U\mathbf{x}$. Then $y_1 = @{r}$, and
               $$y_2 = @{m * r + d * y} - @{m}(@{r}) = @{d * y}$$
           - title: Solve the upper system from the bottom up
             text: |

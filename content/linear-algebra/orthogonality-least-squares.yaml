@@ -359,6 +359,8 @@ lessons:
           When $A\mathbf{x} = \mathbf{b}$ has no solution, the **least-squares** solution makes the residual $\mathbf{b} - A\mathbf{x}$ as short as possible. That happens when the residual is orthogonal to every column.
           $$A^TA\mathbf{x} = A^T\mathbf{b}$$
           If you already have $A = QR$, this simplifies to the triangular system $R\mathbf{x} = Q^T\mathbf{b}$, which back substitution solves.
+
+          To fit a line $y = c + mt$, give $A$ a column of ones and a column of times, and put the readings in $\mathbf{b}$.
     problems:
       - id: find-r
         title: The triangular factor

@@ -113,7 +113,7 @@ lessons:
           - {m: 3, r: 12, s: 2}
           - {m: 2, r: -1, s: 9}
         prompt: |
-          A symmetric $2 \times 2$ matrix has eigenvalues @{r} and @{s}. An eigenvector for @{r} is $(1, @{m})$. Find its top right entry.
+          A symmetric $2 \times 2$ matrix has eigenvalues @{r} and @{s}. An eigenvector for @{r} is $(1, @{m})$. Find the top right entry of the matrix.
         number:
           answer: (r - s) * m / (1 + m^2)
           slips:

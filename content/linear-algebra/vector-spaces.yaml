@@ -241,7 +241,7 @@ lessons:
           - {p: 3, q: 2, u: [2, 0, -1], v: [1, 3, 4]}
           - {p: -2, q: 4, u: [3, 1, 2], v: [0, 2, 3]}
         prompt: |
-          Column 1 of $A$ is $(@{u})$ and column 3 is $(@{v})$. Its reduced form is below. What is the last entry of column 4 of $A$?
+          Column 1 of $A$ is $(@{u})$ and column 3 is $(@{v})$. The reduced row echelon form of $A$ is below. What is the last entry of column 4 of $A$?
           $$@{mat([[1, 5, 0, p], [0, 0, 1, q], [0, 0, 0, 0]])}$$
         number:
           answer: p * u[3] + q * v[3]
@@ -329,7 +329,7 @@ lessons:
         text: |
           Every column either has a pivot or belongs to a free variable. So the rank and the **nullity**, which is the dimension of the null space, add up to the number of **columns**.
 
-          The rows span a space of the same dimension as the columns do, so $A$ and $A^T$ have equal rank.
+          The rows span the **row space**, which has the same dimension as the column space, so $A$ and $A^T$ have equal rank.
       - title: An address in a basis
         text: |
           A basis builds each vector in exactly one way. The weights, in order, are that vector's **coordinates**.
