@@ -124,7 +124,7 @@ lessons:
           - {n: 200, d: 4}
           - {n: 300, d: 2}
         prompt: |
-          Aspirin permanently disables the enzyme that makes thromboxane. One dose reaches all of a patient's platelets and is cleared within hours. His count stays at @{n} thousand per µL, and each platelet lasts 10 days.
+          Aspirin permanently disables an enzyme that platelets need to make thromboxane. One dose reaches all of a patient's platelets and is cleared within hours. His count stays at @{n} thousand per µL, and each platelet lasts 10 days.
 
           Assume that platelets released after the dose are normal. How many can make thromboxane @{d} days later?
         choice:
@@ -288,7 +288,7 @@ lessons:
               A virus inside a cell can be removed only by killing that cell, which is the job of cytotoxic T cells. The other microbes are outside cells.
           - title: Check whether antibody is being made
             text: |
-              No plasma cells means no B cells to form them. If antibody binds but the bacteria stay whole, the missing part is complement.
+              A lack of plasma cells points to the B cells that form them. If antibody binds but the bacteria stay whole, the missing part is complement.
           - title: Interpret the lack of pus
             text: |
               An infection without pus suggests that no neutrophils are arriving.

@@ -13,7 +13,7 @@ lessons:
         text: |
           The lungs recoil inward and the chest wall springs outward, so the **pleural pressure** between them is below atmospheric. Alveolar minus pleural pressure is the **transpulmonary pressure**, which holds the lungs open.
 
-          When the diaphragm contracts, pleural pressure falls and the lungs expand. Alveolar pressure dips below atmospheric, and air flows in until the two are equal again. Quiet expiration is passive recoil.
+          When the **phrenic nerves** make the diaphragm contract and flatten, pleural pressure falls and the lungs expand. Alveolar pressure dips below atmospheric, and air flows in until the two are equal again. Quiet expiration is passive recoil.
 
           **Compliance** is the volume gained for each unit of transpulmonary pressure. Gaining 400 mL for a rise of 2 cmH₂O gives 200 mL/cmH₂O.
       - title: Volumes and capacities

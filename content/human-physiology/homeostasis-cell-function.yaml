@@ -151,7 +151,7 @@ lessons:
           - title: Use the injection
             text: |
               The injection stands in for the nerve endings. Healthy glands would respond to it, so the fault is in the effector itself.
-        takeaway: If a direct stimulus to the effector fails, no fault earlier in the reflex can account for it.
+        takeaway: If a direct stimulus to the effector fails, the effector itself is not working.
       - id: chills-of-fever
         title: Temperature control during a fever
         skill: 1
@@ -440,7 +440,7 @@ lessons:
         title: Four changes to a cell's channels
         skill: 6
         prompt: |
-          A neuron rests at −70 mV. Its equilibrium potentials are −90 mV for K⁺, +60 mV for Na⁺ and −70 mV for Cl⁻. Match each kind of channel to the voltage approached when a very large number of them open.
+          A neuron rests at −70 mV. Its equilibrium potentials are −90 mV for K⁺, +60 mV for Na⁺ and −70 mV for Cl⁻. Match each kind of channel to what the cell does when so many of them open that all other channels can be ignored.
         match:
           - left: K⁺ channels
             right: Hyperpolarizes by 20 mV

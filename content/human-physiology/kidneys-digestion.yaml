@@ -57,7 +57,7 @@ lessons:
             why: The ascending limb pumps salt through a watertight wall.
           - left: Place Z
             right: A hormone sets how much water leaves
-            why: The collecting duct has water channels in its lining only when ADH is present.
+            why: The collecting duct lets water through freely only when ADH has added water channels to its lining.
         steps:
           - title: Name the segments in the order of flow
             text: |
@@ -420,11 +420,11 @@ lessons:
           - title: Recover her bicarbonate from the first sample
             text: |
               Her pH is @{fix(ph - 6.1, 2)} above 6.1, so the fraction in the equation is $10^{@{fix(ph - 6.1, 2)}} \approx @{fix(r, 2)}$. In mM,
-              $$@{fix(r, 2)} \times 0.03 \times @{co} \approx @{fix(bi, 1)}$$
+              $$@{fix(r, 2)} \times 0.03 \times @{co} \approx @{fix(bi, 2)}$$
           - title: Put in the new carbon dioxide
             text: |
               The denominator becomes $0.03 \times 40 = 1.2$.
-              $$6.1 + \log_{10}\left(\frac{@{fix(bi, 1)}}{1.2}\right) \approx @{fix(6.1 + log10(bi / 1.2), 2)}$$
+              $$6.1 + \log_{10}\left(\frac{@{fix(bi, 2)}}{1.2}\right) \approx @{fix(6.1 + log10(bi / 1.2), 2)}$$
           - title: Interpret the change
             text: |
               Her low PCO₂ was compensation for a metabolic acidosis. Taking it away makes the blood much more acidic.

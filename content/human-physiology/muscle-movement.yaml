@@ -226,13 +226,13 @@ lessons:
         text: |
           A fiber stores ATP for only a few seconds of hard work. **Phosphocreatine** remakes it fastest, one ATP for each molecule, but is soon spent. **Anaerobic glycolysis** leads in all-out efforts of about half a minute. **Oxidation** supplies longer efforts, burning mostly carbohydrate when the work is hard and mostly fat when it is light.
 
-          **Slow oxidative** fibers are rich in mitochondria, myoglobin and capillaries. They resist fatigue and form the small units. **Fast glycolytic** fibers are thick, pale and powerful, but they tire quickly.
+          **Slow oxidative** fibers are rich in mitochondria, myoglobin and capillaries. They give long twitches, resist fatigue and form the small units. **Fast glycolytic** fibers are thick, pale and powerful, but they tire quickly.
     problems:
       - id: fuel-for-the-effort
         title: The main fuel for four efforts
         skill: 4
         prompt: |
-          Match each activity to the process that remakes most of the ATP used.
+          Match each activity to the process that remakes the largest share of the ATP used.
         match:
           - left: One maximal lift lasting 2 s
             right: Splitting phosphocreatine

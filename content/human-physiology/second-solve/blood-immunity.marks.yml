@@ -1,0 +1,23 @@
+agreed:
+  - making-a-clot.1
+  - epo-and-hematocrit.1
+  - shortened-red-cell-life.3
+  - platelets-after-aspirin.3
+  - two-clotting-tests.1
+  - two-clotting-tests.2
+  - two-clotting-tests.3
+  - signs-of-inflammation.1
+  - neutrophil-journey.1
+  - missing-defender.1
+  - neutrophils-that-fail.1
+  - neutrophils-that-fail.2
+  - mixing-lymphocytes.1
+  - mixing-lymphocytes.2
+  - mixing-lymphocytes.3
+  - type-and-transfuse.1
+  - two-antigens-at-once.1
+  - plasma-donor.1
+  - borrowed-antibody.1
+  - rh-pregnancy.1
+disagreed: []
+flagged: []

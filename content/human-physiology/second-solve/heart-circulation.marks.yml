@@ -1,0 +1,21 @@
+agreed:
+  - ecg-changes.1
+  - valves-from-pressures.1
+  - valves-from-pressures.2
+  - valves-from-pressures.3
+  - events-of-a-beat.1
+  - corners-of-the-loop.1
+  - two-rhythms.1
+  - output-from-volume-curve.2
+  - narrowed-arteriole.2
+  - compare-two-ventricles.1
+  - ejection-fraction-from-output.1
+  - redistribute-the-flow.2
+  - standing-up.1
+  - net-filtration.1
+  - four-causes-of-edema.1
+  - fooling-the-sensor.1
+  - fooling-the-sensor.2
+  - arteriole-and-filtration.2
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - parts-of-pressure-reflex.1
+  - name-the-control.1
+  - name-the-control.2
+  - name-the-control.3
+  - gain-of-a-reflex.1
+  - find-the-break.1
+  - chills-of-fever.1
+  - chills-of-fever.2
+  - inulin-space.3
+  - four-fluid-changes.1
+  - blood-volume-from-dye.1
+  - glucose-drip.2
+  - hypertonic-infusion.3
+  - nernst-three-ions.3
+  - open-and-close-channels.1
+  - high-plasma-potassium.2
+  - conductance-ratio.3
+  - chloride-in-young-neuron.1
+  - chloride-in-young-neuron.2
+disagreed: []
+flagged: []

@@ -1,0 +1,28 @@
+agreed:
+  - unknown-hormone.1
+  - unknown-hormone.2
+  - thyroid-test-map.1
+  - stopping-steroids.1
+  - source-of-cortisol.1
+  - source-of-cortisol.2
+  - source-of-cortisol.3
+  - more-binding-protein.1
+  - calcium-from-the-gut.1
+  - four-metabolic-states.1
+  - liver-glycogen-hours.3
+  - calcium-and-pth.1
+  - calcium-and-pth.2
+  - calcium-and-pth.3
+  - calcium-and-pth.4
+  - cause-of-low-glucose.1
+  - cause-of-low-glucose.2
+  - cause-of-low-glucose.3
+  - days-of-the-cycle.1
+  - timing-a-progesterone-test.3
+  - progesterone-record.1
+  - progesterone-record.2
+  - progesterone-record.3
+  - testicular-feedback.1
+  - steady-hormones-no-egg.1
+disagreed: []
+flagged: []

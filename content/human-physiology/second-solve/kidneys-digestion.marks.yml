@@ -1,0 +1,25 @@
+agreed:
+  - nephron-segments.1
+  - creatinine-clearance.3
+  - glucose-spill.3
+  - handling-of-a-drug.2
+  - sampling-the-tubule.1
+  - classify-blood-gas.1
+  - classify-blood-gas.2
+  - classify-blood-gas.3
+  - classify-blood-gas.4
+  - aldosterone-tumor.1
+  - urine-volume-and-adh.3
+  - water-deprivation-test.1
+  - water-deprivation-test.2
+  - water-deprivation-test.3
+  - losing-compensation.2
+  - route-of-fat.1
+  - rehydration-drink.1
+  - losing-parietal-cells.1
+  - two-sugar-tests.1
+  - cause-of-fatty-stool.1
+  - cause-of-fatty-stool.2
+  - cause-of-fatty-stool.3
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - impulse-to-pull.1
+  - force-at-long-length.2
+  - fiber-without-atp.1
+  - best-length-from-table.3
+  - locate-the-paralysis.1
+  - locate-the-paralysis.2
+  - locate-the-paralysis.3
+  - fuel-for-the-effort.1
+  - recruit-for-a-load.2
+  - why-force-builds.1
+  - phosphocreatine-time.1
+  - two-units-fatigue.1
+  - stepping-on-a-tack.1
+  - three-unknown-strips.1
+  - reflex-latency.2
+  - calcium-channel-blocker.1
+  - reflex-and-strength.1
+  - reflex-and-strength.2
+  - reflex-and-strength.3
+disagreed: []
+flagged: []

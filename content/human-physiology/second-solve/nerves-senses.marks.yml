@@ -1,0 +1,27 @@
+agreed:
+  - phases-of-a-spike.1
+  - four-synaptic-drugs.1
+  - fastest-firing.2
+  - held-depolarized.1
+  - before-or-after-cleft.1
+  - before-or-after-cleft.2
+  - before-or-after-cleft.3
+  - four-brain-lesions.1
+  - muscarinic-poisoning.1
+  - muscarinic-poisoning.2
+  - resting-autonomic-tone.2
+  - weak-arm-halting-speech.1
+  - split-sensory-loss.1
+  - split-sensory-loss.2
+  - split-sensory-loss.3
+  - sound-to-nerve.1
+  - middle-ear-gain.3
+  - rod-without-enzyme.1
+  - visual-field-loss.1
+  - visual-field-loss.2
+  - visual-field-loss.3
+  - read-an-audiogram.1
+  - read-an-audiogram.2
+  - read-an-audiogram.3
+disagreed: []
+flagged: []
