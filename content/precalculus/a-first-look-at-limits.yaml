@@ -280,7 +280,7 @@ lessons:
         prompt: |
           The graph shows the volume of water in a tank. What is its average rate of change from $t = @{s}$ to $t = @{t}$ minutes?
         figures:
-          - alt: The volume is @{A} liters at @{s} minutes, peaks at 60 liters at 5 minutes, and is @{B} liters at @{t} minutes.
+          - alt: The volume is @{A} liters at @{plural(s, "minute")}, peaks at 60 liters at 5 minutes, and is @{B} liters at @{t} minutes.
             plot: |
               x 0..10 "t (min)" step=1
               y 0..70 "Volume (L)" step=10

@@ -13,7 +13,7 @@ lessons:
         text: |
           The graph of $y = a \cdot b^x + k$ levels off at one end toward the **horizontal** asymptote $y = k$. Its $y$-intercept is $a + k$.
 
-          The graph of $y = \log_b(x - h)$ has the **vertical** asymptote $x = h$. It is 0 where the inside is 1, and 1 where the inside is $b$, because $\log_b u = v$ means $b^v = u$.
+          The graph of $y = \log_b(x - h)$ has the **vertical** asymptote $x = h$. It is 0 where the inside is 1, and 1 where the inside is $b$, because $\log_b u = v$ means $b^v = u$. It rises if $b > 1$ and falls if $0 < b < 1$.
 
           Replacing $x$ with $-x$ reflects a graph in the $y$-axis. A minus sign in front of the whole function reflects it in the $x$-axis.
         figures:

@@ -131,7 +131,7 @@ lessons:
           - title: Combine the conditions
             text: |
               We need a negative term of odd degree at least 5, such as $-x^5$. Having only one $x$-intercept does not make the degree any lower.
-        takeaway: The ends tell you whether the degree is even or odd, and the turning points tell you how large it must be.
+        takeaway: The ends tell you whether the degree is even or odd, and the turning points tell you the least that it can be.
       - id: value-from-zeros
         title: A value from the zeros and one point
         skill: 2

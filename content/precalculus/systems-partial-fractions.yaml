@@ -419,10 +419,10 @@ lessons:
       - title: Undo a common denominator
         text: |
           **Partial fractions** split a quotient into simpler ones. Factor the denominator, and give each linear factor its own constant.
-          $$\frac{x + 5}{(x - 1)(x + 2)} = \frac{A}{x - 1} + \frac{B}{x + 2}$$
+          $$\frac{x + 7}{(x - 2)(x + 1)} = \frac{A}{x - 2} + \frac{B}{x + 1}$$
           Multiply through by the denominator.
-          $$x + 5 = A(x + 2) + B(x - 1)$$
-          This holds for every $x$, so choose values that wipe out a term. Putting $x = 1$ gives $A = 2$, and $x = -2$ gives $B = -1$.
+          $$x + 7 = A(x + 1) + B(x - 2)$$
+          This holds for every $x$, so choose values that wipe out a term. Putting $x = 2$ gives $A = 3$, and $x = -1$ gives $B = -2$.
 
           The numerator must have a **lower degree** than the denominator. If it does not, divide first and split the remainder.
       - title: Repeated and quadratic factors

@@ -123,7 +123,7 @@ lessons:
         prompt: |
           Two ropes pull on a post with forces of @{F} N and @{G} N. The angle between them is @{T}°. What is the magnitude of the resultant force?
         figures:
-          - alt: From one point, a @{F} N force points right, and a @{G} N force points @{T} degrees counterclockwise from it.
+          - alt: From one point, a force of @{F} N points right, and a force of @{G} N points @{T} degrees counterclockwise from it.
             diagram: |
               height 140
               arrow 0,0 @{F / 10},0 "@{F} N" blue tip
@@ -346,7 +346,7 @@ lessons:
         prompt: |
           A triangle has the vertices $A(@{A})$, $B(@{B})$ and $C(@{C})$. What is its interior angle at $B$?
         figures:
-          - alt: A triangle with vertices A at (@{A}), B at (@{B}) and C at (@{C}).
+          - alt: A triangle with vertices A at (@{A[1]}, @{A[2]}), B at (@{B[1]}, @{B[2]}) and C at (@{C[1]}, @{C[2]}).
             plot: |
               x 0..8 "x" step=1
               y 0..7 "y" step=1

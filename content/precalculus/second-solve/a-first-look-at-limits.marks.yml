@@ -1,0 +1,19 @@
+agreed:
+  - limit-from-six-values.1
+  - limit-from-six-values.2
+  - readings-from-a-broken-graph.1
+  - build-your-own-table.2
+  - limit-through-a-square.3
+  - table-that-misleads.1
+  - rate-from-a-tank-graph.2
+  - quotient-of-a-quadratic.3
+  - endpoint-for-a-given-rate.2
+  - rate-over-the-rest.1
+  - function-from-its-quotient.3
+  - speed-from-close-readings.1
+  - right-rectangles.3
+  - rank-secants-and-tangent.1
+  - tangent-meets-the-axis.2
+  - rectangles-for-a-tolerance.3
+disagreed: []
+flagged: []
