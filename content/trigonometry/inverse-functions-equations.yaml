@@ -579,7 +579,7 @@ lessons:
           - title: List the candidates
             text: |
               The product must be zero, so either the sine or the cosine is. That gives 0°, 90°, 180° and 270°.
-          - title: Test them before squaring
+          - title: Test them in the original equation
             text: |
               In that order, the original left side is $@{s}$, $1$, $@{-s}$ and $-1$. Only @{ok[1]}° and @{ok[2]}° give $@{c}$.
         takeaway: Squaring forgets a sign, so test each candidate in the original equation.

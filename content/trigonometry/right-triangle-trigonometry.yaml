@@ -123,7 +123,7 @@ lessons:
               text: $\frac{\sqrt{@{n}}}{@{a}}$
               why: That makes @{a} the adjacent leg, as if the given ratio were a secant.
             - value: a / hypot(a, c)
-              text: $\frac{@{a}}{\sqrt{@{c^2 + a^2}}}$
+              text: $\frac{@{a}}{@{surd(c^2 + a^2)}}$
               why: That adds the squares, but @{c} is already the hypotenuse.
             - value: sqrt(n) / c
               text: $\frac{\sqrt{@{n}}}{@{c}}$
@@ -543,7 +543,7 @@ lessons:
           p: d * tand(a)
           q: d * tand(b)
         prompt: |
-          A vertical antenna stands on top of a building's front wall. From a point on level ground @{d} m from the foot of that wall, its base has an elevation of @{a}° and its tip has an elevation of @{b}°. How long is the antenna?
+          A vertical antenna stands on top of a building's front wall. From a point on level ground @{d} m from the foot of that wall, the antenna's base has an elevation of @{a}° and its tip has an elevation of @{b}°. How long is the antenna?
         choice:
           show: '@{sig(it, 3)} m'
           right: {value: q - p}

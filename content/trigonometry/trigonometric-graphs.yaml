@@ -552,7 +552,7 @@ lessons:
         steps:
           - title: Start with the secant alone
             text: |
-              A cosine has size at most 1, so its reciprocal is at most −1 or at least 1. Doubling the angle changes no heights.
+              A cosine has size at most 1, so its reciprocal is at most −1 or at least 1. Doubling the angle does not change which heights are reached.
           - title: Apply the stretch
             text: |
               Multiplying by @{A} moves the turning points to heights of −@{A} and @{A}.

@@ -1,0 +1,20 @@
+agreed:
+  - negative-radius.1
+  - name-four-curves.1
+  - equation-of-a-cardioid.1
+  - equation-of-a-cardioid.2
+  - equation-of-a-cardioid.3
+  - between-two-radar-contacts.2
+  - circle-in-disguise.2
+  - four-arguments.1
+  - polar-form-of-a-point.3
+  - polar-quotient.2
+  - multiplier-between-two-points.2
+  - third-vertex.2
+  - power-in-polar-form.3
+  - root-in-a-quadrant.2
+  - high-power-of-a-binomial.1
+  - another-fourth-root.3
+  - first-negative-real-power.2
+disagreed: []
+flagged: []

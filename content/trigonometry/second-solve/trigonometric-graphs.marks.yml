@@ -1,0 +1,20 @@
+agreed:
+  - four-periods.1
+  - range-of-a-wave.1
+  - hidden-phase-shift.2
+  - coefficient-from-peak-and-trough.3
+  - first-peak.3
+  - equation-of-a-graph.1
+  - ferris-wheel-equation.2
+  - shift-for-a-sine-model.1
+  - depth-after-high-tide.2
+  - time-above-the-trees.1
+  - first-asymptotes.1
+  - name-the-branches.1
+  - name-the-branches.2
+  - name-the-branches.3
+  - gap-in-a-secant.3
+  - count-the-asymptotes.1
+  - tangent-from-its-asymptotes.3
+disagreed: []
+flagged: []
