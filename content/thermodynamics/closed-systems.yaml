@@ -464,22 +464,22 @@ lessons:
           - {m: 12, T: 850, M: 80, t: 25}
           - {m: 30, T: 820, M: 250, t: 40}
         let:
-          A: 0.5 * m
+          A: 0.7 * m
           B: 2 * M
           F: (A * T + B * t) / (A + B)
         prompt: |
-          A @{m} kg steel forging at @{T} °C is lowered into @{M} kg of oil at @{t} °C. The specific heats are 0.50 kJ/(kg·K) for steel and 2.0 for oil. No oil boils off, and no heat goes to the tank or the room. At what temperature do they settle?
+          A @{m} kg steel forging at @{T} °C is lowered into @{M} kg of oil at @{t} °C. Over their temperature ranges, the specific heats average 0.70 kJ/(kg·K) for steel and 2.0 for oil. No oil boils off, and no heat goes to the tank or the room. At what temperature do they settle?
         choice:
           show: '@{fix(it, 1)} °C'
           right: {value: F}
           wrong:
             - value: (m * T + M * t) / (m + M)
-              why: That weights by mass alone, but a kilogram of oil holds four times as much energy for each degree.
+              why: That weights by mass alone, but a kilogram of oil holds nearly three times as much energy for each degree.
             - value: t + A * (T - t) / B
               why: That cools the steel all the way to the oil's starting temperature. It stops where the two meet.
-            - value: (0.5 * T + 2 * t) / 2.5
+            - value: (0.7 * T + 2 * t) / 2.7
               why: That weights by specific heat alone, as if the masses were equal.
-        verify: near(m * 0.5 * (T - answer), M * 2 * (answer - t))
+        verify: near(m * 0.7 * (T - answer), M * 2 * (answer - t))
         steps:
           - title: Find each body's energy for one degree
             text: |

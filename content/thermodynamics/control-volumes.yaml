@@ -41,7 +41,7 @@ lessons:
         prompt: |
           Water flows steadily at @{V} m/s along a round pipe of diameter @{D} cm, which splits in two. It moves at @{U} m/s in the branch of diameter @{a} cm. What is its speed in the other branch, of diameter @{b} cm?
         figures:
-          - alt: A @{D} cm pipe feeds a junction, from which a @{a} cm pipe and a @{b} cm pipe lead away.
+          - alt: A pipe of diameter @{D} cm feeds a junction, from which pipes of @{a} cm and @{b} cm lead away.
             diagram: |
               line 0,0 4,0 "@{D} cm" blue thick midarrow above
               arrow 4,0 7.5,1.5 "@{a} cm" blue

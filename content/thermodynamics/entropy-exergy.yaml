@@ -552,11 +552,11 @@ lessons:
           - {m: 20, T: 750, L: 285}
           - {m: 60, T: 500, L: 295}
         let:
-          C: m * 0.45
+          C: m * 0.5
           A: C * log(L / T)
           B: C * (T - L) / L
         prompt: |
-          An iron casting of @{m} kg at @{T} K is dropped into a large lake at @{L} K, and cools to the lake's temperature. Iron has $c = 0.45$ kJ/(kg·K). How much entropy is generated in all?
+          An iron casting of @{m} kg at @{T} K is dropped into a large lake at @{L} K, and cools to the lake's temperature. Take the iron's specific heat as a constant 0.50 kJ/(kg·K). How much entropy is generated in all?
         number:
           answer: A + B
           decimals: 2
@@ -568,7 +568,7 @@ lessons:
               why: That is the lake's gain alone, part of which was only transferred from the casting.
             - value: B - C * (T - L) / T
               why: That lets all the heat leave the casting at @{T} K, but it cools as it goes.
-        verify: near(answer, integrate(f(t) = m * 0.45 * (1 / L - 1 / t), L, T))
+        verify: near(answer, integrate(f(t) = m * 0.5 * (1 / L - 1 / t), L, T))
         steps:
           - title: Find the casting's change
             text: |

@@ -1,0 +1,19 @@
+agreed:
+  - condenser-vacuum.1
+  - four-states-of-water.1
+  - gauge-inside-chamber.3
+  - phase-from-gauge.2
+  - heating-sealed-vessel.1
+  - heating-sealed-vessel.2
+  - interpolate-temperature.1
+  - enthalpy-from-volume.3
+  - quality-from-level.3
+  - double-interpolation.3
+  - cooling-rigid-tank.1
+  - warm-tire.2
+  - oxygen-used.3
+  - piston-meets-stops.2
+  - mass-from-chart.2
+  - fuel-remaining.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - plant-waste-heat.3
+  - freezer-coil.2
+  - generator-fuel.3
+  - heat-from-outdoors.1
+  - bottoming-engine.1
+  - name-the-irreversibility.1
+  - judge-the-device.1
+  - judge-the-device.2
+  - judge-the-device.3
+  - judge-the-device.4
+  - isothermal-paradox.1
+  - free-expansion-proof.1
+  - coupled-machines.1
+  - test-the-claim.1
+  - test-the-claim.2
+  - test-the-claim.3
+  - cold-store-power.1
+  - coolest-source.1
+  - heat-driven-chiller.1
+  - coldest-day.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - rankine-devices.1
+  - feed-pump-power.3
+  - rankine-efficiency.1
+  - steam-flow-needed.3
+  - rankine-from-tables.1
+  - change-one-setting.1
+  - change-one-setting.2
+  - change-one-setting.3
+  - bleed-fraction.1
+  - reheat-efficiency.2
+  - reheat-for-dryness.3
+  - regenerative-efficiency.2
+  - refrigerant-journey.1
+  - cop-from-ph.1
+  - choose-the-pressures.2
+  - capacity-from-intake.2
+  - real-heat-pump.2
+disagreed: []
+flagged: []
