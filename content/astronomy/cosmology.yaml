@@ -397,7 +397,7 @@ lessons:
         text: |
           The **Big Bang** model says that the universe has expanded from a hot, dense state. So redshift should grow with distance, and distant galaxies, seen as they were long ago, should look young.
 
-          The early glow should still arrive from every direction, cooled by the factor $1 + z$. And fusion in the first minutes should have locked nearly every neutron into helium, which has two protons and two neutrons. So even gas untouched by stars should be rich in helium. All four are observed.
+          The early glow should still arrive from every direction, cooled by the factor $1 + z$. And fusion in the first minutes should have locked nearly every neutron into helium, which has two protons and two neutrons. So even gas untouched by stars, with almost no **metals** (elements heavier than helium), should be rich in helium. All four are observed.
       - title: A brake and an accelerator
         text: |
           The gravity of matter, both ordinary and dark, slows the expansion. **Dark energy** speeds it up. Today, matter is about 30% of the total density and dark energy about 70%.

@@ -173,7 +173,7 @@ lessons:
           right: The giant was once the heavier, and lost gas to its partner
           wrong:
             - text: The giant began with less fuel, so it ran out of fuel sooner
-              why: A light star uses its fuel so slowly that one born with 0.7 solar masses would outlast the present universe.
+              why: A light star uses its fuel so slowly that one born with 0.7 solar masses would last longer than the universe has so far existed.
             - text: The heavier star has already been a giant and has shrunk back
               why: A star becomes a giant when its core hydrogen is gone, so it cannot simply resume its old life.
             - text: The giant has turned most of its original mass into light
@@ -199,7 +199,7 @@ lessons:
           With mass and luminosity in Suns, that lifetime is about $10M/L$, or $10/M^{2.5}$, billion years. A cluster whose turnoff stars are like the Sun is 10 billion years old.
       - title: Ash becomes fuel
         text: |
-          In a star above about 8 solar masses, each spent core shrinks and heats until its ash ignites. Nuclei with more charge repel harder and need more heat. The main fuels are hydrogen, helium, carbon, neon, oxygen and silicon, and each runs out faster than hydrogen did. Earlier fuels go on burning in shells farther out.
+          In a star above about 8 solar masses, each spent core shrinks and heats until its ash ignites. Nuclei with more charge repel harder and need more heat. The main fuels are hydrogen, helium, carbon, neon, oxygen and silicon, and the later ones run out far faster than hydrogen did. Earlier fuels go on burning in shells farther out.
 
           Silicon fusion makes iron, and fusing iron **absorbs** energy. The iron core grows until it collapses, in under a second. Its rebound, aided by a flood of neutrinos, blasts the star apart as a **supernova**.
     problems:
@@ -399,7 +399,7 @@ lessons:
           That is about 3 km for each solar mass, so a hole of 4 solar masses has a radius of 12 km. Far outside the horizon, a black hole pulls just like any other object of the same mass.
     problems:
       - id: horizon-width
-        title: The width of a black hole
+        title: The radius of a black hole
         skill: 6
         variants:
           - {M: 21}
@@ -577,5 +577,5 @@ lessons:
               The companion has the rest: $@{fix(S, 2)} - @{m} = @{fix(S - m, 2)}$.
           - title: Compare with the two limits
             text: |
-              @{key == "wd" ? "That is well under 1.4 solar masses, so it is a white dwarf." : key == "ns" ? "That is above 1.4 but under about 2.5 solar masses, so it is a neutron star." : "That is far beyond what either electrons or neutrons can support, so it is a black hole."}
+              @{key == "wd" ? "That is well under 1.4 solar masses but far too heavy for a brown dwarf, so of these it can only be a white dwarf." : key == "ns" ? "That is above 1.4 but under about 2.5 solar masses, so it is a neutron star." : "That is far beyond what either electrons or neutrons can support, so it is a black hole."}
         takeaway: An orbit can weigh a star that gives no light, and the mass tells you what it is.

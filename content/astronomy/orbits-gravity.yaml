@@ -485,7 +485,7 @@ lessons:
               The masses 0.5, 1, 2 and 4 belong to Z, W, X and Y.
         takeaway: To compare central masses, compare the cube of orbit size over the square of period.
       - id: mass-from-a-moon
-        title: A planet's mass in kilograms
+        title: A planet's mass from one of its moons
         skill: 5
         variants:
           - {moon: Europa, planet: Jupiter, a: 671000, P: 3.55}

@@ -1,0 +1,20 @@
+agreed:
+  - distance-from-speed.1
+  - view-from-another-galaxy.2
+  - hubble-time.1
+  - distance-from-a-line.1
+  - recalibrated-candles.3
+  - early-eras.1
+  - size-at-a-redshift.3
+  - wall-of-fog.1
+  - density-from-a-quasar.1
+  - state-at-a-redshift.1
+  - state-at-a-redshift.2
+  - state-at-a-redshift.3
+  - evidence-and-claims.1
+  - three-histories.1
+  - background-in-the-past.2
+  - helium-from-neutrons.2
+  - when-acceleration-began.1
+disagreed: []
+flagged: []

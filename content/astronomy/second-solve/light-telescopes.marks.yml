@@ -1,0 +1,21 @@
+agreed:
+  - rank-photons.1
+  - temperature-from-peak.1
+  - photons-to-match.3
+  - band-for-each-object.1
+  - pulsing-star-peak.1
+  - three-sight-lines.1
+  - radial-velocity.2
+  - match-the-lines.1
+  - identify-shifted-line.1
+  - identify-shifted-line.2
+  - identify-shifted-line.3
+  - orbit-from-wobble.1
+  - exposure-time.2
+  - site-for-each-band.1
+  - limit-on-sharpness.1
+  - observatory-for-hot-gas.1
+  - observatory-for-hot-gas.2
+  - radio-array-size.3
+disagreed: []
+flagged: []

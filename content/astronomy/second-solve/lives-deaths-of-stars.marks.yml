@@ -1,0 +1,22 @@
+agreed:
+  - stages-of-the-sun.1
+  - fuel-over-rate.3
+  - track-of-the-sun.1
+  - heaviest-star-for-life.3
+  - lighter-star-older.1
+  - rank-clusters.1
+  - shells-of-a-supergiant.1
+  - age-from-turnoff.1
+  - road-to-collapse.1
+  - time-left-in-a-cluster.1
+  - horizon-width.3
+  - remnant-after-losses.1
+  - remnant-after-losses.2
+  - remnant-after-losses.3
+  - feeding-a-white-dwarf.2
+  - horizon-after-a-merger.1
+  - unseen-companion.1
+  - unseen-companion.2
+  - unseen-companion.3
+disagreed: []
+flagged: []

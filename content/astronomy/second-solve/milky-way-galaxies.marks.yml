@@ -1,0 +1,19 @@
+agreed:
+  - four-galaxy-sketches.1
+  - visitor-from-the-halo.1
+  - enriching-the-gas.1
+  - galaxy-from-clues.1
+  - galaxy-from-clues.2
+  - few-blue-many-red.2
+  - mass-inside-an-orbit.2
+  - three-rotation-curves.1
+  - speed-without-dark-matter.1
+  - mass-from-galactic-year.1
+  - dark-fraction.3
+  - twin-supernovas.3
+  - size-from-flicker.2
+  - rank-quasar-regions.1
+  - cepheid-distance.1
+  - candle-behind-dust.2
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - making-a-giant.1
+  - exoplanet-density.3
+  - four-recipes.1
+  - frost-line.1
+  - frost-line.2
+  - frost-line.3
+  - rock-in-an-icy-moon.1
+  - rank-crater-counts.1
+  - titan-and-mercury.1
+  - date-a-lava-plain.3
+  - crater-curve.1
+  - lightest-gas-kept.1
+  - lightest-gas-kept.2
+  - lightest-gas-kept.3
+  - earthlike-distance.1
+  - radius-from-dip.3
+  - deepest-transit.1
+  - width-of-the-zone.2
+  - judge-a-candidate.1
+  - judge-a-candidate.2
+  - judge-a-candidate.3
+disagreed: []
+flagged: []

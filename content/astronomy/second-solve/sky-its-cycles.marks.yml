@@ -1,0 +1,24 @@
+agreed:
+  - highest-altitude.2
+  - weeks-later.1
+  - four-daily-paths.1
+  - pole-from-two-altitudes.1
+  - drift-on-another-planet.2
+  - rank-daylight.1
+  - phase-from-position.1
+  - phase-from-position.2
+  - phase-from-position.3
+  - moon-timetable.1
+  - tilt-from-noon-sun.1
+  - moon-days-later.1
+  - moon-days-later.2
+  - moon-days-later.3
+  - planet-disk.3
+  - places-in-a-shadow.1
+  - two-weeks-after.1
+  - last-total-eclipse.1
+  - crossing-the-umbra.1
+  - crossing-the-umbra.2
+  - crossing-the-umbra.3
+disagreed: []
+flagged: []
