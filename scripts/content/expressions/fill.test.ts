@@ -80,6 +80,14 @@ test('what cannot be read is refused', () => {
   assert.throws(() => fill('@{bin(16, 4)}', scope), /does not fit/);
 });
 
+test('a power straight after a coefficient and its symbol is refused', () => {
+  check({ '$@{coef(a, "x^2")}$': '$-3x^2$' });
+  assert.throws(
+    () => check({ '$@{coef(a, "x")}^2$': '' }),
+    /raise the coefficient too/,
+  );
+});
+
 test('maths gets the brackets, braces and spaces that it needs', () => {
   check({
     '$@{a}^2 @{n}^2 x^@{a} x_@{n} x^@{one}$': '$(-3)^2 12^2 x^{-3} x_{12} x^1$',

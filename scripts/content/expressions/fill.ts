@@ -5,6 +5,8 @@ import type { Scope } from './scope';
 import { templateOf } from './template';
 
 const SINGLE_SYMBOL = /^(([\d.]|\{,\})*|[a-z]|\\[a-z]+)$/i;
+const POWER = /^ *\^(?!\{?\\circ)/;
+const TERM = /^\s*(coef|term)\(/;
 
 /** Whether a power written after it would apply to only part of it. */
 function isLooseBase(value: unknown, tex: string): boolean {
@@ -19,7 +21,7 @@ function spliceMaths(before: string, value: unknown, after: string): string {
   let tex = display(value, 'maths');
   if (/(?<!\\)[\^_]$/.test(before)) {
     tex = tex.length === 1 ? tex : `{${tex}}`;
-  } else if (/^ *\^(?!\{?\\circ)/.test(after) && isLooseBase(value, tex)) {
+  } else if (POWER.test(after) && isLooseBase(value, tex)) {
     tex = bracket(tex);
   }
   if (tex) {
@@ -37,6 +39,11 @@ export function fill(text: string, scope: Scope, plain = false): string {
   return slots.reduce((before, { expression, after, ...slot }) => {
     const place = plain ? 'code' : slot.place;
     try {
+      if (place === 'maths' && TERM.test(expression) && POWER.test(after)) {
+        throw new Error(
+          'a power here would raise the coefficient too: put it in the symbol',
+        );
+      }
       const value = scope.get(expression)?.shown ?? evaluate(expression, scope);
       return place === 'maths'
         ? spliceMaths(before, value, after)
