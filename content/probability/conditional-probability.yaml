@@ -21,12 +21,19 @@ lessons:
           With 2 red balls and 1 white, drawn without replacement, two reds have probability $2/3 \times 1/2 = 1/3$.
         figures:
           - alt: The first draw is red with probability 2/3 or white with 1/3. After red, red and white each have 1/2. After white, red has probability 1.
-            graph: |
-              digraph {
-                rankdir=LR; s [shape=point]
-                a [label=R]; b [label=W]; c [label=R]; d [label=W]; f [label=R]
-                s -> a [label="2/3"]; s -> b [label="1/3"]; a -> c [label="1/2"]; a -> d [label="1/2"]; b -> f [label="1"]
-              }
+            diagram: |
+              point 0,0
+              arrow 0,0 2.5,1 "2/3" mid above-left
+              arrow 0,0 2.5,-1.4 "1/3" mid below-left
+              circle 3,1.1 0.5 "R"
+              circle 3,-1.5 0.5 "W"
+              arrow 3.5,1.2 6,1.9 "1/2" mid above
+              arrow 3.5,1 6,0.3 "1/2" mid below
+              arrow 3.5,-1.5 6,-1.5 "1" mid below
+              circle 6.5,2 0.5 "R"
+              circle 6.5,0.2 0.5 "W"
+              circle 6.5,-1.5 0.5 "R"
+              height 160
     problems:
       - id: four-from-a-table
         title: Conditions from a table
@@ -141,7 +148,7 @@ lessons:
           decimals: 3
           slips:
             - value: g / (n - 2)
-              why: That assumes that the first two were dead, without paying for it.
+              why: That takes two dead batteries as given. Their probability has to be multiplied in too.
             - value: d^2 * g / n^3
               why: That puts each tested battery back.
         verify: near(answer, combinations(d + g - 3, g - 1) / combinations(d + g, g))
@@ -365,6 +372,8 @@ lessons:
           Once the evidence is seen, each case's new probability is its share of that total.
           $$P(H \mid E) = \frac{P(H)\,P(E \mid H)}{P(E)}$$
           For that coin, the two-headed case supplied 0.5 of the 0.75. So one head raises its probability from the **prior** $1/2$ to the **posterior** $2/3$, which becomes the prior for the next toss.
+
+          As **odds**, it goes from 1 to 1 up to 2 to 1, because a head is twice as likely from that coin.
     problems:
       - id: three-suppliers
         title: Parts from three suppliers
@@ -374,7 +383,7 @@ lessons:
           - {s: [60, 30, 10], d: [2, 4, 9]}
           - {s: [20, 10, 70], d: [5, 6, 1]}
         prompt: |
-          What percent of all the parts are faulty?
+          The table gives each supplier's share of a factory's parts, and the percent of its own parts that are faulty. What percent of all the parts are faulty?
 
           | Supplier | Share | Faulty |
           |---|---|---|
@@ -411,7 +420,7 @@ lessons:
           q: r / (r + w)
           n: s + t + 1
         prompt: |
-          Jar 1 has @{r} red and @{w} white. Jar 2 has @{s} red and @{t} white. A random ball is moved from jar 1 to jar 2, and then a random ball is drawn from jar 2. What is the probability that it is red?
+          Jar 1 has @{r} red and @{plural(w, "white ball")}. Jar 2 has @{s} red and @{t} white. A random ball is moved from jar 1 to jar 2, and then a random ball is drawn from jar 2. What is the probability that it is red?
         number:
           answer: (q * (s + 1) + (1 - q) * s) / n
           decimals: 3
@@ -428,11 +437,17 @@ lessons:
               Jar 2 now has @{n} balls, of which either @{s + 1} or @{s} are red.
             figures:
               - alt: Moving red, with probability @{q}, leads to red with probability @{s + 1}/@{n}. Moving white, with probability @{1 - q}, leads to red with probability @{s}/@{n}.
-                graph: |
-                  digraph {
-                    rankdir=LR; o [shape=point]; a [label=R]; b [label=W]; c [label=R]; d [label=R]
-                    o -> a [label="@{q}"]; o -> b [label="@{round(1 - q, 4)}"]; a -> c [label="@{s + 1}/@{n}"]; b -> d [label="@{s}/@{n}"]
-                  }
+                diagram: |
+                  point 0,0
+                  arrow 0,0 2.5,0.9 "@{q}" mid above-left
+                  arrow 0,0 2.5,-0.9 "@{round(1 - q, 4)}" mid below-left
+                  circle 3,1 0.5 "R"
+                  circle 3,-1 0.5 "W"
+                  arrow 3.5,1 6,1 "@{s + 1}/@{n}" mid above
+                  arrow 3.5,-1 6,-1 "@{s}/@{n}" mid below
+                  circle 6.5,1 0.5 "R"
+                  circle 6.5,-1 0.5 "R"
+                  height 120
           - title: Add the two paths
             text: |
               Each is weighted by its first branch.
@@ -484,11 +499,17 @@ lessons:
           The tree shows how often mail is spam, and how often each kind is flagged. A message is **not** flagged. What is the probability that it is spam?
         figures:
           - alt: Mail is spam with probability @{p}, and otherwise real. Spam is flagged with probability @{s}, and real mail with probability @{f}.
-            graph: |
-              digraph {
-                rankdir=LR; ranksep=0.25; node [shape=box]; o [shape=point]; c [label=Flag]; d [label=Flag]
-                o -> Spam [label="@{p}"]; o -> Real [label="@{round(1 - p, 4)}"]; Spam -> c [label="@{s}"]; Real -> d [label="@{f}"]
-              }
+            diagram: |
+              point 0,0
+              arrow 0,0 2.4,1 "@{p}" mid above-left
+              arrow 0,0 2.4,-1 "@{round(1 - p, 4)}" mid below-left
+              rect 2.4,0.5 4.2,1.5 "Spam"
+              rect 2.4,-1.5 4.2,-0.5 "Real"
+              arrow 4.2,1 6.6,1 "@{s}" mid above
+              arrow 4.2,-1 6.6,-1 "@{f}" mid below
+              rect 6.6,0.5 8.4,1.5 "Flag"
+              rect 6.6,-1.5 8.4,-0.5 "Flag"
+              height 120
         number:
           answer: u / (u + v)
           decimals: 3

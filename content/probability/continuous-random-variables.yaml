@@ -347,7 +347,7 @@ lessons:
           - title: Solve for the time
             text: |
               It is $-@{fix(m, 2)}\ln(@{1 - p / 100}) \approx @{fix(t, 1)}$ months.
-        takeaway: An exponential's median is shorter than its mean, by a factor of ln 2.
+        takeaway: An exponential's median is only ln 2, or about 0.69, times its mean.
   - id: normal-and-transformed
     title: Normal and Transformed
     cards:

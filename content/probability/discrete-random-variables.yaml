@@ -176,7 +176,7 @@ lessons:
           - title: Substitute
             text: |
               The result is $@{sd^2 + m^2} - @{2 * t * m} + @{t^2} = @{sd^2 + (m - t)^2}$.
-        takeaway: The mean of a curved function is not that function of the mean.
+        takeaway: The mean of a curved function is usually not that function of the mean.
   - id: repeated-trials
     title: Repeated Trials
     cards:

@@ -24,7 +24,7 @@ lessons:
         title: Describing two pumps
         skill: 1
         prompt: |
-          $A$ and $B$ are the events that each of two pumps **works**. Match each description to its event.
+          $A$ is the event that the first of two pumps **works**, and $B$ that the second does. Match each description to its event.
         match:
           - left: Both fail
             right: $(A \cup B)^c$
@@ -330,9 +330,25 @@ lessons:
     cards:
       - title: From the center outward
         text: |
-          Three events cut the sample space into eight regions. Start a Venn diagram at the center, where all three happen.
+          Three events cut the sample space into eight regions. The figure shows how many of the events happen in each. Start a Venn diagram at the center, where all three happen.
 
           Subtract the center from each pair's intersection to get the "exactly two" regions. Then subtract the three filled regions from each event to get its "only" region. Whatever remains of 1 lies outside.
+        figures:
+          - alt: Three overlapping circles. Each region is marked with the number of events that happen there, from 3 at the center to 0 outside.
+            diagram: |
+              rect -4,-3 4,3.6 gray
+              circle 1.2<90 2 blue
+              circle 1.2<210 2 orange
+              circle 1.2<330 2 green
+              text 0,0 "3"
+              text 1.45<30 "2"
+              text 1.45<150 "2"
+              text 1.45<270 "2"
+              text 2.2<90 "1"
+              text 2.2<210 "1"
+              text 2.2<330 "1"
+              text 3.2,2.8 "0"
+              height 170
       - title: Probability as area
         text: |
           If a point is picked uniformly from a region, the probability of landing in some part is that part's share of the area.
@@ -343,7 +359,7 @@ lessons:
             plot: |
               x 0..1 "x" step=0.5
               y 0..1 "y" step=0.5
-              axes height=130
+              axes equal
               polygon 0,0 1,0 1,1 "y < x" fill
     problems:
       - id: fill-the-regions
@@ -453,7 +469,7 @@ lessons:
         let:
           L: 2 * T - s
         prompt: |
-          You wait for two buses. Each wait is uniform from 0 to @{T} minutes, independently of the other. What is the probability that you wait more than @{s} minutes in total?
+          You wait for one bus, and later for another. Each wait is uniform from 0 to @{T} minutes, independently of the other. What is the probability that you wait more than @{s} minutes in total?
         number:
           answer: L^2 / (2 * T^2)
           slips:
@@ -469,6 +485,7 @@ lessons:
                 plot: |
                   x 0..@{T} "First wait"
                   y 0..@{T} "Second wait"
+                  axes equal
                   polygon @{s - T},@{T} @{T},@{T} @{T},@{s - T} fill
           - title: Measure that corner
             text: |
@@ -494,7 +511,9 @@ lessons:
             plot: |
               x 0..60 "X arrives (min)" step=10
               y 0..60 "Y arrives (min)" step=10
-              line 0,0 60,60 "Same time" dashed
+              axes equal
+              line 0,0 60,60 dashed
+              text 36,39 "Same time" left blue
         number:
           answer: 1 - miss / 3600
           decimals: 3
@@ -506,6 +525,13 @@ lessons:
           - title: Describe the two ways to miss
             text: |
               Y may come more than @{a} minutes after X, or X more than @{b} minutes after Y. Each is a corner triangle of the square.
+            figures:
+              - alt: A band along the square's diagonal is shaded. It leaves a triangle with legs of @{60 - a} above it, and one with legs of @{60 - b} below it.
+                plot: |
+                  x 0..60 "X arrives (min)" step=10
+                  y 0..60 "Y arrives (min)" step=10
+                  axes equal
+                  polygon 0,0 @{b},0 60,@{60 - b} 60,60 @{60 - a},60 0,@{a} "Meet" fill
           - title: Add the triangles
             text: |
               Their legs are @{60 - a} and @{60 - b}.

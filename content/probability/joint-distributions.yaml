@@ -94,7 +94,7 @@ lessons:
             - text: $4x^3$
               why: That integrates $y$ from 0 to $x$, over the wrong triangle.
             - text: $4x(1 - x)^2$
-              why: Each limit is squared before they are subtracted.
+              why: That squares the difference of the limits. Square each limit, and then subtract.
         steps:
           - title: Find the range of the other variable
             text: |

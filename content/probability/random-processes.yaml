@@ -11,7 +11,7 @@ lessons:
     cards:
       - title: Times and counts
         text: |
-          In a **Poisson process** with rate $\lambda$, the count in a stretch of length $t$ is Poisson with mean $\lambda t$. Counts in separate stretches are independent.
+          In a **Poisson process** with rate $\lambda$, the count in a stretch of length $t$ is Poisson with mean $\lambda t$. Counts in separate stretches are independent, and the gaps between arrivals are exponential with mean $1/\lambda$.
 
           Questions about times can be turned into questions about counts. The fifth arrival comes after time $t$ exactly when at most four have come by then.
       - title: Merging and splitting
@@ -187,11 +187,18 @@ lessons:
           This chain has the rows $(0.9, 0.1)$ and $(0.5, 0.5)$.
         figures:
           - alt: State A stays with probability 0.9 and moves to B with 0.1. State B stays with 0.5 and moves to A with 0.5.
-            graph: |
-              digraph {
-                rankdir=LR; node [shape=circle]
-                A -> A [label="0.9"]; A -> B [label="0.1"]; B -> A [label="0.5"]; B -> B [label="0.5"]
-              }
+            diagram: |
+              circle 0,0 0.7 "A"
+              circle 4,0 0.7 "B"
+              curve 0.6,0.4 2,0.8 3.4,0.4 arrow
+              curve 3.4,-0.4 2,-0.8 0.6,-0.4 arrow
+              curve -0.6,0.4 -1.3,0.5 -1.7,0 -1.3,-0.5 -0.6,-0.4 arrow
+              curve 4.6,0.4 5.3,0.5 5.7,0 5.3,-0.5 4.6,-0.4 arrow
+              text 2,1.2 "0.1"
+              text 2,-1.2 "0.5"
+              text -2.3,0 "0.9"
+              text 6.3,0 "0.5"
+              height 110
       - title: Several steps ahead
         text: |
           To go from one state to another in two steps, multiply along each possible route and add the routes. That is exactly what matrix multiplication does, so the $n$-step probabilities are the entries of $P^n$.
@@ -205,11 +212,19 @@ lessons:
           Any probability not shown is the chance of staying put. With columns in the order A, B, C, match each state to its row of the transition matrix.
         figures: &three
           - alt: A moves to B with probability 0.4. B moves to A with 0.1 and to C with 0.3. C moves to B with 0.6.
-            graph: |
-              digraph {
-                rankdir=LR; ranksep=0.3; node [shape=circle]
-                A -> B [label="0.4"]; B -> A [label="0.1"]; B -> C [label="0.3"]; C -> B [label="0.6"]
-              }
+            diagram: |
+              circle 0,0 0.7 "A"
+              circle 4,0 0.7 "B"
+              circle 8,0 0.7 "C"
+              curve 0.6,0.4 2,0.8 3.4,0.4 arrow
+              curve 3.4,-0.4 2,-0.8 0.6,-0.4 arrow
+              curve 4.6,0.4 6,0.8 7.4,0.4 arrow
+              curve 7.4,-0.4 6,-0.8 4.6,-0.4 arrow
+              text 2,1.2 "0.4"
+              text 2,-1.2 "0.1"
+              text 6,1.2 "0.3"
+              text 6,-1.2 "0.6"
+              height 110
         match:
           - left: State A
             right: (0.6, 0.4, 0)
@@ -377,11 +392,14 @@ lessons:
           A machine changes state each day with the probabilities shown, and otherwise stays as it is. In the long run, on what fraction of days is it down?
         figures:
           - alt: Up moves to Down with probability @{f}. Down moves to Up with probability @{r}.
-            graph: |
-              digraph {
-                rankdir=LR
-                Up -> Down [label="@{f}"]; Down -> Up [label="@{r}"]
-              }
+            diagram: |
+              circle 0,0 1 "Up"
+              circle 5,0 1 "Down"
+              curve 0.9,0.5 2.5,0.9 4.1,0.5 arrow
+              curve 4.1,-0.5 2.5,-0.9 0.9,-0.5 arrow
+              text 2.5,1.3 "@{f}"
+              text 2.5,-1.3 "@{r}"
+              height 110
         number:
           answer: round(f / (f + r), 6)
           slips:

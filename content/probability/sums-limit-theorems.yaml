@@ -193,7 +193,7 @@ lessons:
           They hold for every shape of distribution, so they are often far above the true probability.
       - title: The law of large numbers
         text: |
-          The average of many independent copies of a variable settles toward its mean, provided that the mean is finite. The variance of that average is $\sigma^2/n$.
+          The average of many independent copies of a variable settles toward its mean, provided that the mean is finite. If each of $n$ copies has a finite variance $\sigma^2$, their average has variance $\sigma^2/n$.
 
           Nothing corrects an early run of luck. Later trials do not remember it, and it simply becomes a smaller and smaller part of the whole.
     problems:
@@ -259,7 +259,7 @@ lessons:
           - {h: 70}
           - {h: 65}
         prompt: |
-          A coin known to be fair gives @{h} heads in its first 100 tosses. It is then tossed a million more times. What should you expect over all the tosses?
+          A coin known to be fair gives @{h} heads in its first 100 tosses. It is then tossed a million more times. The **lead** is the number of heads minus the number of tails. What should you expect over all the tosses?
         choice:
           right: Nearly 50% heads, with a mean lead of @{2 * h - 100}
           wrong:
@@ -521,4 +521,4 @@ lessons:
           - title: Estimate the area of that thin strip
             text: |
               Height times width gives $0.399 \times @{1 / s} \approx @{fix(0.399 / s, 3)}$.
-        takeaway: With more trials the proportion settles, but any exact count becomes less likely.
+        takeaway: With more trials the proportion settles, but even the likeliest exact count becomes rare.
