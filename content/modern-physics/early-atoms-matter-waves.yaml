@@ -176,7 +176,7 @@ lessons:
           U: round(K * A / (A + 4), 6)
           C: 2 * Z * 1.44
         prompt: |
-          An alpha particle (mass 4 u) with @{K} MeV of kinetic energy heads straight for a @{name} nucleus ($Z = @{Z}$, mass @{A} u). The nucleus starts at rest but is **free to recoil**. What is the least distance between their centers? Use $ke^2 = 1.44$ MeV fm.
+          An alpha particle (mass 4 u) with @{K} MeV of kinetic energy heads straight for a nucleus of @{name} ($Z = @{Z}$, mass @{A} u). The nucleus starts at rest but is **free to recoil**. What is the least distance between their centers? Use $ke^2 = 1.44$ MeV fm.
         number:
           answer: C / U
           significant: 3

@@ -108,7 +108,7 @@ lessons:
           R: 1.2 * cbrt(A)
           C: 1.44 * z * Z
         prompt: |
-          Model @{p}-@{a} ($Z = @{z}$) and @{t}-@{A} ($Z = @{Z}$) as uniformly charged spheres with $r_0 = 1.2$ fm. What is their electric potential energy when their surfaces just touch? Use $ke^2 = 1.44$ MeV fm.
+          Model @{p}-@{a} ($Z = @{z}$) and @{t}-@{A} ($Z = @{Z}$) as uniformly charged spheres of radius $r_0A^{1/3}$, with $r_0 = 1.2$ fm. What is their electric potential energy when their surfaces just touch? Use $ke^2 = 1.44$ MeV fm.
         number:
           answer: C / (r + R)
           significant: 3
@@ -343,7 +343,7 @@ lessons:
           k: log(P / Q) / t
           N: P * 3600 / k / 1e6
         prompt: |
-          A sample of one isotope has an activity of @{P} Bq. After @{t} hours, this has fallen to @{Q} Bq. How many radioactive nuclei did it hold at the **first** reading, in millions?
+          A sample of one isotope, whose daughter is stable, has an activity of @{P} Bq. After @{t} hours, this has fallen to @{Q} Bq. How many radioactive nuclei did it hold at the **first** reading, in millions?
         number:
           answer: N
           significant: 3

@@ -25,7 +25,7 @@ lessons:
         text: |
           A reaction conserves energy, charge and baryon number. So a lone particle can decay only into products with less total mass.
 
-          It also conserves a **lepton number** for each family. The $e^-$ and its neutrino $\nu_e$ count $+1$ toward the electron number, while $e^+$ and $\bar\nu_e$ count $-1$. The muon and tau families work the same way.
+          It also conserves a **lepton number** for each family. The $e^-$ and its neutrino $\nu_e$ count $+1$ toward the electron number, while $e^+$ and $\bar\nu_e$ count $-1$. The muon and tau families work the same way, although a neutrino can later change family in flight.
 
           In $n \to p + e^- + \bar\nu_e$, the charge stays 0, the baryon number 1 and the electron number 0. Strangeness is conserved too, except by the weak interaction.
     problems:
@@ -70,7 +70,7 @@ lessons:
         prompt: |
           This decay of a free particle has never been seen.
           $$@{r}$$
-          @{data} Which conservation law would it break?
+          @{data} Which of these would it fail to conserve?
         choice:
           pick: key
           options:
@@ -95,7 +95,7 @@ lessons:
               @{l}
           - title: Compare the rest energies
             text: |
-              @{m} So the one law that fails is conservation of @{key == "lep" ? "lepton family number" : key == "bar" ? "baryon number" : "energy"}.
+              @{m} So of these four laws, the one that fails is conservation of @{key == "lep" ? "lepton family number" : key == "bar" ? "baryon number" : "energy"}.
         takeaway: A decay must pass every conservation test, and one failure is enough to forbid it.
       - id: missing-neutrinos
         title: The unseen products of a tau decay

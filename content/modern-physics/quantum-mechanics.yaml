@@ -448,7 +448,7 @@ lessons:
           For two atoms joined by a bond, use the **reduced mass**, $m_1m_2/(m_1 + m_2)$.
       - title: A wave leaks through a wall
         text: |
-          Inside a barrier of height $U$ above a particle's energy $E$, its wave function decays as $e^{-\kappa x}$, where
+          Inside a barrier whose height $U$ exceeds a particle's energy $E$, the wave function decays as $e^{-\kappa x}$, where
           $$\kappa^2 = \frac{2m(U - E)}{\hbar^2}$$
           Some of the wave is left at the far side, so the particle can **tunnel** through with its energy unchanged. For a thick barrier of width $L$, the probability is roughly the square of that decay.
           $$T \approx e^{-2\kappa L}$$

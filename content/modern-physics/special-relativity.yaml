@@ -215,7 +215,7 @@ lessons:
         text: |
           Frames disagree about the distance and the time between two events, but they all find the same **interval**.
           $$(c\,\Delta t)^2 - (\Delta x)^2$$
-          If it is positive, some frame sees both events at one place, and all frames agree on their order. If it is negative, not even light can link them, and some frame sees them at the same time. On the last card, the interval from the origin is $-16$ m² in both frames.
+          If it is positive, some frame sees both events at one place, and all frames agree on their order. If it is negative, not even light can link them, and some frame sees them at the same time. For the event on the previous card, the interval from the origin is $-16$ m² in both frames.
       - title: Velocities do not simply add
         text: |
           If an object has the velocity components $u'_x$ and $u'_y$ in a frame that moves at $v$ along $x$, then in the lab

@@ -1,0 +1,20 @@
+agreed:
+  - rotational-photon.1
+  - temperature-from-populations.1
+  - bond-from-spectrum.1
+  - two-rotational-populations.2
+  - busiest-rotational-level.2
+  - chance-of-an-empty-state.2
+  - fermi-energy-from-density.2
+  - temperature-from-fermi-edge.1
+  - share-near-the-top.2
+  - pressure-of-cold-electrons.2
+  - four-band-diagrams.1
+  - led-from-bands.3
+  - lasers-through-a-crystal.1
+  - lasers-through-a-crystal.2
+  - lasers-through-a-crystal.3
+  - alloy-for-a-color.1
+  - color-from-warming.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - charges-of-four-hadrons.1
+  - which-law-forbids.1
+  - which-law-forbids.2
+  - which-law-forbids.3
+  - missing-neutrinos.1
+  - quarks-from-numbers.1
+  - unknown-product.1
+  - unknown-product.2
+  - unknown-product.3
+  - unknown-product.4
+  - three-baryon-decays.1
+  - force-from-a-track.3
+  - photon-threshold.2
+  - fixed-target-threshold.2
+  - unequal-collider.3
+  - background-at-a-quasar.2
+  - order-of-the-early-universe.1
+  - age-at-an-energy.2
+  - when-radiation-matched-matter.1
+  - redshift-when-bound.2
+disagreed: []
+flagged: []
