@@ -1,0 +1,20 @@
+agreed:
+  - mach-at-altitude.2
+  - nose-temperature.3
+  - boom-delay.1
+  - fast-pitot.2
+  - speed-from-tank.2
+  - four-ducts.1
+  - exit-pressure.1
+  - tunnel-throat.2
+  - choked-rescaled.1
+  - nozzle-mass-flow.3
+  - regimes-in-order.1
+  - name-the-regime.1
+  - name-the-regime.2
+  - name-the-regime.3
+  - speed-behind-shock.2
+  - supersonic-pitot.2
+  - supply-to-clear-shock.3
+disagreed: []
+flagged: []
