@@ -93,7 +93,7 @@ lessons:
         steps:
           - title: Ask whether any guessing is needed
             text: |
-              An encoding has no secret and can simply be decoded, so it comes last in strength.
+              An encoding has no secret and can simply be decoded, so it protects least.
           - title: Ask whether work can be shared
             text: |
               Without salts, equal passwords have equal hashes, and tables can be prepared in advance.

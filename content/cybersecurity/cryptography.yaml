@@ -336,7 +336,7 @@ lessons:
         text: |
           Two sides agree on a public prime $p$ and a base $g$. Each picks a secret exponent, and sends $g$ to that power, modulo $p$. Here "modulo" means keeping only the remainder.
 
-          Each then raises the number **received** to its own secret. Both reach $g^{ab} \bmod p$, which never crosses the network.
+          Each then raises the number **received** to its own secret. With the secrets $a$ and $b$, both reach $g^{ab} \bmod p$, which never crosses the network.
       - title: RSA signatures
         text: |
           An RSA public key is a pair $(n, e)$. In the simplest form, a signature $s$ is valid when $s^e \bmod n$ equals the hash of the message.

@@ -175,33 +175,34 @@ lessons:
         prompt: |
           Each arrow is an allowed connection. Assume that an intruder could take over any system that they can reach. Removing which single rule leaves no route from the internet to Payroll?
         figures:
-          - alt: The Internet connects to Web and Mail. Web connects to Files and to Wiki. Mail connects to Files. Wiki connects to Files. Files connects to Payroll.
+          - alt: The Internet connects to Web and Mail. Mail connects to Web. Web connects to Files. Files connects to Backup and Payroll. Backup connects to Mail and Payroll.
             graph: |
               digraph {
-                ranksep=0.22; node [shape=box]
-                Internet [shape=ellipse]
-                Internet -> Web; Internet -> Mail; Web -> Wiki; Web -> Files; Mail -> Files; Wiki -> Files; Files -> Payroll
-                {rank=same; Web; Wiki}
+                layout=neato; node [shape=box]
+                Internet [shape=ellipse, pos="0.8,2.4!"]; Web [pos="0,1.6!"]; Mail [pos="1.6,1.6!"]
+                Files [pos="0,0.8!"]; Backup [pos="1.6,0.8!"]; Payroll [pos="0.8,0!"]
+                Internet -> Web; Internet -> Mail; Mail -> Web; Web -> Files
+                Files -> Backup; Backup -> Mail; Files -> Payroll; Backup -> Payroll
               }
         choice:
-          right: Files to Payroll
+          right: Web to Files
           wrong:
             - text: Internet to Web
-              why: The route through Mail remains.
-            - text: Web to Files
-              why: Web can still get there through Wiki, and so can Mail directly.
-            - text: Internet to Mail
-              why: Two routes through Web remain.
+              why: The intruder can still reach Web by way of Mail.
+            - text: Files to Payroll
+              why: Files can still reach Payroll by way of Backup.
+            - text: Backup to Mail
+              why: That rule leads away from Payroll, so no route needs it.
         steps:
-          - title: List every route
+          - title: List the routes, following the arrows
             text: |
-              The intruder can reach Files from Web, from Web through Wiki, or from Mail.
+              The intruder reaches Web directly or through Mail. From Files, they reach Payroll directly or through Backup.
           - title: Look for what the routes share
             text: |
-              They start differently, but all end with the step from Files to Payroll.
+              There are two ways to start and two ways to finish, but every route passes from Web to Files.
           - title: Test the cut
             text: |
-              Without that rule, no arrow enters Payroll at all.
+              Without that rule, the intruder holds only Web and Mail. Backup may connect to Mail, but Mail may not connect to Backup.
         takeaway: Review chains of allowed connections, not just the direct ones.
   - id: links-and-services
     title: Links and Services
@@ -211,6 +212,8 @@ lessons:
           Every encrypted link has two ends, and it protects nothing beyond them. **Wi-Fi** encryption covers the hop to the access point. A **VPN** covers traffic as far as its gateway.
 
           **TLS**, as used by HTTPS, runs from one program to the server that holds the certificate, across all the networks in between.
+
+          On Wi-Fi, **WPA3-Personal** uses one shared passphrase, and **WPA3-Enterprise** gives each person a login.
       - title: Fewer open doors
         text: |
           Each listening service is something to patch and to defend. Compare an inventory with the server's purpose, and switch off whatever is not needed.
@@ -260,7 +263,7 @@ lessons:
             graph: |
               graph {
                 layout=neato; node [shape=box]
-                Laptop [pos="0,0.9!"]; "Access point" [pos="2,0.9!"]; "VPN gateway" [pos="2,0!"]; Site [pos="0,0!"]
+                Laptop [pos="0,1.2!"]; "Access point" [pos="2,1.2!"]; "VPN gateway" [pos="2,0!"]; Site [pos="0,0!"]
                 Laptop -- "Access point" [label=1]; "Access point" -- "VPN gateway" [label=2]; "VPN gateway" -- Site [label=3]
               }
         choice:

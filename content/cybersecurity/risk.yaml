@@ -349,7 +349,7 @@ lessons:
               why: An average is no comfort to a firm that cannot survive one loss.
             - text: Avoid it by closing the service
               why: The firm cannot operate without that service.
-            - text: Accept it and save \$20,000 a year
+            - text: Accept it and set aside \$20,000 a year
               why: The fund would take about a century to cover one loss.
         steps:
           - title: Compare the premium with the expected loss

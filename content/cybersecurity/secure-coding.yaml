@@ -181,6 +181,8 @@ lessons:
           In **cross-site scripting**, or XSS, a user's text is run as code in someone else's page. Encode output for its context, or insert it as plain text.
 
           In **request forgery**, or CSRF, another site makes a signed-in browser send a request. Require a secret token that only your own pages can know.
+
+          Two flags protect the session cookie itself. **HttpOnly** hides it from scripts, though the browser still sends it. **Secure** sends it only over HTTPS.
     problems:
       - id: parameterized-call
         title: Repairing a query
@@ -219,7 +221,7 @@ lessons:
           - {q: "O'Neil' OR 'a'='a", n: 0}
           - {q: Neil, n: 1}
         prompt: |
-          A table `t` has four rows, with the names O'Neil, O'Neil, Neil and Park. What does this regression test print?
+          A table `t` has four rows, and its column `n` holds O'Neil, O'Neil, Neil and Park. What does this regression test print?
           ```python
           name = "@{q}"
           rows = db.execute(

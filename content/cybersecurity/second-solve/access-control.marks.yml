@@ -1,0 +1,21 @@
+agreed:
+  - rights-from-an-acl.1
+  - first-match-acl.1
+  - symbols-to-octal.1
+  - tighten-a-mode.3
+  - mode-for-a-secret.1
+  - least-senior-role.1
+  - least-senior-role.2
+  - least-senior-role.3
+  - count-effective-permissions.2
+  - removal-that-changes-nothing.1
+  - why-each-request-fails.1
+  - missing-brackets.3
+  - secrecy-levels.2
+  - both-models-at-once.1
+  - both-models-at-once.2
+  - leftover-rights.3
+  - conflict-through-roles.1
+  - self-approval.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - entropy-of-a-format.3
+  - words-to-match.3
+  - rank-storage.1
+  - time-bought.2
+  - where-the-salt-goes.1
+  - two-real-factors.1
+  - live-fake-site.1
+  - rates-from-a-trial.2
+  - set-the-threshold.2
+  - three-tries.3
+  - wildcard-name.1
+  - chain-lifetime.2
+  - signed-by-a-leaf.1
+  - sign-on-order.1
+  - token-for-another-app.1
+  - token-for-another-app.2
+  - token-for-another-app.3
+disagreed: []
+flagged: []

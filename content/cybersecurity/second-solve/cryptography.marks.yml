@@ -1,0 +1,20 @@
+agreed:
+  - decrypt-six-bits.3
+  - reused-pad.3
+  - pad-and-tampering.1
+  - a-few-more-bits.3
+  - margin-for-the-future.2
+  - tool-for-each-goal.1
+  - hash-beside-the-message.1
+  - replayed-command.1
+  - four-keys.2
+  - leaked-private-keys.1
+  - shared-secret.2
+  - audit-a-small-exchange.2
+  - secure-channel-steps.1
+  - recover-the-hash.2
+  - find-the-altered-record.1
+  - find-the-altered-record.2
+  - find-the-altered-record.3
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - order-the-response.1
+  - phase-of-each-action.1
+  - pattern-in-failures.1
+  - pattern-in-failures.2
+  - which-account-fell.1
+  - implied-speed.1
+  - order-across-zones.1
+  - time-to-detect.1
+  - skewed-clocks.3
+  - laptop-sending-data.1
+  - contain-each-foothold.1
+  - volatility-order.1
+  - where-the-copy-changed.1
+  - where-the-copy-changed.2
+  - where-the-copy-changed.3
+  - late-hash.1
+  - days-of-work-lost.2
+  - reinfected-again.1
+  - reinfected-again.2
+disagreed: []
+flagged: []

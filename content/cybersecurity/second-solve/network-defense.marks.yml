@@ -1,0 +1,20 @@
+agreed:
+  - which-rule-fires.1
+  - ports-left-open.2
+  - shadowed-rule.1
+  - assign-zones.1
+  - cut-the-path.1
+  - protection-for-each-link.1
+  - past-the-gateway.1
+  - past-the-gateway.2
+  - certificate-checks-off.1
+  - trim-a-web-server.1
+  - reachable-services.1
+  - reachable-services.2
+  - share-of-false-alerts.3
+  - rate-for-a-target.3
+  - symptoms-and-fixes.1
+  - link-already-full.1
+  - enough-scrubbing.2
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - three-incidents.1
+  - stolen-laptop.1
+  - stolen-laptop.2
+  - stolen-laptop.3
+  - parts-of-a-scenario.2
+  - remove-the-weakness.1
+  - complete-risk.1
+  - who-owns-the-link.2
+  - new-bank-details.1
+  - already-typed-it.1
+  - symptoms-to-malware.1
+  - two-views-disagree.1
+  - dashboard-rights.2
+  - checker-times-out.1
+  - layers-that-share-a-gap.3
+  - pair-the-defenses.1
+  - what-tls-leaves.1
+disagreed: []
+flagged: []

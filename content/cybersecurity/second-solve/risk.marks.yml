@@ -1,0 +1,23 @@
+agreed:
+  - rank-by-expected-loss.1
+  - top-residual-risk.1
+  - top-residual-risk.2
+  - same-score-different-risk.1
+  - yearly-loss.3
+  - fleet-of-laptops.2
+  - net-value.2
+  - best-of-three-controls.1
+  - best-of-three-controls.2
+  - best-of-three-controls.3
+  - break-even-frequency.1
+  - name-the-treatment.2
+  - loss-too-big-to-keep.1
+  - patch-first.1
+  - best-use-of-a-window.3
+  - worst-data-loss.1
+  - speed-for-an-rto.3
+  - plan-against-objectives.1
+  - plan-against-objectives.2
+  - plan-against-objectives.3
+disagreed: []
+flagged: []
