@@ -39,7 +39,7 @@ lessons:
         prompt: |
           The chart shows a packing line's total hourly output. Which worker is the **first** whose marginal product shows diminishing returns? Give that worker's number.
         figures:
-          - alt: With one to six workers, total output is @{T} boxes.
+          - alt: With one to six workers, total output is @{T[1]}, @{T[2]}, @{T[3]}, @{T[4]}, @{T[5]} and @{T[6]} boxes.
             plot: |
               categories "1" "2" "3" "4" "5" "6" title="Workers"
               y 0..60 "Boxes" step=10

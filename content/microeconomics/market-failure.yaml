@@ -569,7 +569,7 @@ lessons:
         prompt: |
           Two plants would each emit 4 tons, but each holds permits for only 2. The chart shows what it costs each to cut every successive ton. By how much does trading permits lower their **combined** cost of cutting?
         figures:
-          - alt: Successive tons cost plant J @{A} dollars to cut. They cost plant K @{B} dollars.
+          - alt: Successive tons cost plant J @{A[1]}, @{A[2]}, @{A[3]} and @{A[4]} dollars to cut. They cost plant K @{B[1]}, @{B[2]}, @{B[3]} and @{B[4]} dollars.
             plot: |
               categories "1st" "2nd" "3rd" "4th" title="Ton cut"
               y 0..140 "Cost ($)" step=20

@@ -139,7 +139,7 @@ lessons:
         prompt: |
           A town can build up to 4 miles of trail, in whole miles. The chart shows each mile's marginal benefit (MB) and marginal cost (MC). What is the greatest total **net** benefit it can get, in thousands of dollars?
         figures:
-          - alt: In thousands of dollars, the four miles have marginal benefits of @{B} and marginal costs of @{C}.
+          - alt: In thousands of dollars, the four miles have marginal benefits of @{B[1]}, @{B[2]}, @{B[3]} and @{B[4]}, and marginal costs of @{C[1]}, @{C[2]}, @{C[3]} and @{C[4]}.
             plot: |
               categories "1st" "2nd" "3rd" "4th" title="Mile"
               y 0..100 "Thousands of dollars" step=20

@@ -46,7 +46,7 @@ lessons:
           - left: Shoppers buy more as bread gets cheaper
             right: A move along demand
             why: Buyers are responding to the good's own price.
-          - left: Bakers add a shift as bread's price rises
+          - left: Bakers work longer as bread's price rises
             right: A move along supply
             why: Sellers are responding to the good's own price.
         steps:
@@ -567,7 +567,7 @@ lessons:
         skill: 4
         kind: chain
         variants:
-          - {p: 8, q: 12, R: 880, S: 1080}
+          - {p: 4, q: 12, R: 400, S: 720}
           - {p: 6, q: 10, R: 840, S: 600}
           - {p: 15, q: 25, R: 1800, S: 2000}
         let:

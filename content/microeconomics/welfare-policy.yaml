@@ -461,7 +461,7 @@ lessons:
           When residents buy 90 tons and local firms make 35, imports are 55 tons.
       - title: What a tariff does
         text: |
-          A **tariff** is a tax on imports. While some imports continue, it lifts the domestic price by its full amount. It cannot lift it past the no-trade price.
+          A **tariff** is a tax on imports. While some imports continue, it lifts a small country's price by its full amount. It cannot lift it past the no-trade price.
 
           Consumers lose the strip between the two prices, out to the demand curve. Producers gain the part left of supply. The government collects the tariff on the remaining imports.
 

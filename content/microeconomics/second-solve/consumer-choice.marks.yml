@@ -1,0 +1,24 @@
+agreed:
+  - utility-of-more-rides.3
+  - read-utility-graph.1
+  - rebalance-spending.1
+  - rebalance-spending.2
+  - rebalance-spending.3
+  - spend-the-budget.1
+  - equalize-with-algebra.3
+  - price-from-budget-line.2
+  - budget-line-moves.1
+  - four-bundles.1
+  - tangent-bundle.3
+  - perfect-substitutes.1
+  - perfect-substitutes.2
+  - perfect-substitutes.3
+  - direction-of-effects.1
+  - direction-of-effects.2
+  - direction-of-effects.3
+  - two-groups-of-buyers.2
+  - income-effect-on-graph.2
+  - price-for-two-buyers.1
+  - rebate-and-gasoline.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - returns-start-to-fall.1
+  - four-unit-costs.3
+  - marginal-between-averages.1
+  - marginal-between-averages.2
+  - marginal-between-averages.3
+  - cost-from-product.1
+  - marginal-from-averages.1
+  - owner-of-a-cafe.2
+  - owning-the-building.1
+  - profit-from-curves.3
+  - profit-from-table.3
+  - fee-and-unit-tax.2
+  - three-prices.1
+  - off-season.1
+  - adjusting-to-a-boom.1
+  - firms-in-the-long-run.3
+  - tax-in-the-long-run.1
+disagreed: []
+flagged: []

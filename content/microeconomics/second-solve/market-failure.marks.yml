@@ -1,0 +1,27 @@
+agreed:
+  - efficient-cement.3
+  - subsidy-for-shots.1
+  - loss-from-pollution.1
+  - tax-with-rising-harm.2
+  - congestion-toll.2
+  - four-kinds-of-good.1
+  - road-changes-kind.1
+  - road-changes-kind.2
+  - road-changes-kind.3
+  - mosquito-spraying.2
+  - vote-on-a-levee.1
+  - vote-on-a-levee.2
+  - vote-on-a-levee.3
+  - two-shops-patrol.3
+  - insurer-experiment.1
+  - insurer-experiment.2
+  - insurer-experiment.3
+  - bakery-and-studio.1
+  - bakery-and-studio.2
+  - bakery-and-studio.3
+  - bakery-and-studio.4
+  - deductible-for-care.2
+  - saving-from-permits.2
+  - used-laptops.3
+disagreed: []
+flagged: []

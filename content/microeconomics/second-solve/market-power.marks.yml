@@ -1,0 +1,23 @@
+agreed:
+  - one-more-tour.1
+  - price-from-graph.3
+  - inelastic-monopolist.1
+  - patent-profit.2
+  - monopoly-loss.2
+  - every-buyer-a-price.3
+  - spare-chairs.3
+  - diagnose-the-firm.1
+  - two-ticket-prices.1
+  - surplus-with-discrimination.3
+  - who-has-dominant.1
+  - who-has-dominant.2
+  - who-has-dominant.3
+  - who-has-dominant.4
+  - find-the-equilibrium.1
+  - find-the-equilibrium.2
+  - find-the-equilibrium.3
+  - over-the-quota.2
+  - weeks-of-punishment.3
+  - best-way-to-cheat.1
+disagreed: []
+flagged: []

@@ -1,0 +1,24 @@
+agreed:
+  - saturday-workshop.3
+  - late-opening.3
+  - unfinished-boat.1
+  - trail-net-benefit.2
+  - pass-already-bought.1
+  - moves-on-the-map.1
+  - cost-per-tractor.2
+  - rank-frontier-moves.1
+  - bakery-new-oven.1
+  - bakery-new-oven.2
+  - bakery-new-oven.3
+  - bakery-new-oven.4
+  - two-fields.2
+  - who-has-which-edge.1
+  - who-has-which-edge.2
+  - who-has-which-edge.3
+  - who-has-which-edge.4
+  - acceptable-terms.3
+  - who-switches-first.1
+  - beyond-the-frontier.2
+  - terms-with-shipping.1
+disagreed: []
+flagged: []

@@ -1,0 +1,26 @@
+agreed:
+  - four-events-for-bread.1
+  - solve-for-quantity.1
+  - frost-report.1
+  - equilibrium-off-the-table.1
+  - city-buys-salt.1
+  - classify-by-response.1
+  - explain-the-move.1
+  - explain-the-move.2
+  - explain-the-move.3
+  - explain-the-move.4
+  - chain-across-markets.1
+  - two-shifts-at-once.1
+  - two-shifts-at-once.2
+  - two-shifts-at-once.3
+  - two-shifts-at-once.4
+  - forecast-bus-trips.2
+  - midpoint-from-graph.2
+  - bumper-harvest.1
+  - bumper-harvest.2
+  - bumper-harvest.3
+  - most-revenue.3
+  - elasticity-from-receipts.1
+  - price-to-save-water.1
+disagreed: []
+flagged: []

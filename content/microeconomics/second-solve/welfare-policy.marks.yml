@@ -1,0 +1,22 @@
+agreed:
+  - four-ticket-buyers.3
+  - growers-surplus.1
+  - does-the-control-bind.1
+  - does-the-control-bind.2
+  - does-the-control-bind.3
+  - cost-of-price-support.1
+  - surplus-under-ceiling.2
+  - who-bears-it.1
+  - who-bears-it.2
+  - who-bears-it.3
+  - revenue-from-graph.2
+  - price-buyers-pay.3
+  - loss-from-receipts.2
+  - raising-the-tax.2
+  - trade-at-world-price.2
+  - tariff-areas.1
+  - tariff-that-ends-imports.1
+  - net-gain-from-exports.2
+  - net-cost-of-tariff.3
+disagreed: []
+flagged: []
