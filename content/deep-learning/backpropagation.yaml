@@ -464,7 +464,7 @@ lessons:
         title: Gradient sizes by layer
         skill: 6
         prompt: |
-          The plot shows the gradient size in each layer of a newly initialized sigmoid MLP. Layer 1 is next to the input. Which change best addresses its cause?
+          The plot shows the gradient size in each layer of a newly initialized sigmoid MLP. Layer 1 is next to the input. Which change best addresses the cause of this pattern?
         figures:
           - alt: On a log scale, the gradient size rises in a straight line from about 0.00001 at layer 1 to about 1 at layer 9.
             plot: |

@@ -67,7 +67,7 @@ lessons:
         prompt: |
           The chart shows a model's next-token probabilities. With top-p sampling at $p = @{p}$, what is the probability of drawing "tea"?
         figures:
-          - alt: The probabilities of water, tea, milk, juice and soup are @{w}.
+          - alt: The probabilities of water, tea, milk, juice and soup are @{w[1]}, @{w[2]}, @{w[3]}, @{w[4]} and @{w[5]}.
             plot: |
               categories "water" "tea" "milk" "juice" "soup"
               y 0..0.6 "Probability" step=0.2
@@ -287,7 +287,7 @@ lessons:
               Their negative logarithms are about @{fix(-log(r), 3)} and @{fix(-log(1 - f), 3)}.
           - title: Add the two terms
             text: |
-              The less confident verdict costs more.
+              The true label with the lower probability costs more.
               $$@{fix(-log(r), 3)} + @{fix(-log(1 - f), 3)} \approx @{fix(-log(r) - log(1 - f), 2)}$$
         takeaway: A discriminator is a binary classifier, scored on the probability that it gives the true label.
       - id: log-variance-gradient

@@ -15,7 +15,7 @@ lessons:
           $$z = w_1x_1 + w_2x_2 + b$$
           **ReLU** returns $\max(0, z)$. The **tanh** function squeezes $z$ into the range from $-1$ to 1.
           $$\tanh z = \frac{e^{2z} - 1}{e^{2z} + 1}$$
-          For $z = -0.5$, ReLU gives 0 and tanh gives about $-0.46$.
+          For $z = -2$, ReLU gives 0 and tanh gives about $-0.96$.
       - title: One layer feeds the next
         text: |
           In a **dense** layer, every unit sees every input. Finish the whole hidden layer, activations included, before starting the next.

@@ -13,7 +13,7 @@ lessons:
         text: |
           In **attention**, a token's **query** is compared with each token's **key**. For vectors with $d$ components, the score is
           $$s = \frac{q \cdot k}{\sqrt{d}}$$
-          The divisor keeps long vectors from giving extreme scores. Softmax turns the scores into weights, in proportion to $e^s$. The output is the weighted average of the tokens' **values**.
+          The divisor keeps typical scores from growing with $d$. Softmax turns the scores into weights, in proportion to $e^s$. The output is the weighted average of the tokens' **values**.
 
           Weights of 0.75 and 0.25 on the values 4 and 8 give an output of 5.
         figures:
@@ -105,7 +105,7 @@ lessons:
         prompt: |
           The chart shows the attention weights of the query at position 2, with no mask. The values at positions 1 to 4 are @{v}. What is its output once a causal mask is applied to the same scores?
         figures:
-          - alt: The weights on positions 1 to 4 are @{w}.
+          - alt: The weights on positions 1 to 4 are @{w[1]}, @{w[2]}, @{w[3]} and @{w[4]}.
             plot: |
               categories "1" "2" "3" "4" title="Position"
               y 0..0.5 "Weight" step=0.1
@@ -475,7 +475,7 @@ lessons:
         let:
           s: p / 100
         prompt: |
-          On a 2000-token input, @{p}% of an encoder's arithmetic goes to attention between pairs of tokens. The rest goes to layers that treat each token alone. By what factor does the total grow for a @{2000 * k}-token input?
+          On a 2000-token input, @{p}% of an encoder's arithmetic goes to attention between pairs of tokens. The rest goes to layers that treat each token alone. By what factor does the total grow for an input of @{2000 * k} tokens?
         number:
           answer: s * k^2 + (1 - s) * k
           slips:

@@ -1,0 +1,20 @@
+agreed:
+  - four-slopes.2
+  - through-a-sigmoid.3
+  - sum-then-product.1
+  - max-gate.1
+  - gradient-check.1
+  - gradient-check.2
+  - gradient-check.3
+  - logit-gradient.2
+  - two-branches.1
+  - tied-weight.2
+  - smoothed-target.3
+  - bias-over-a-batch.2
+  - hidden-weight.1
+  - read-gradient-norms.1
+  - layers-until-tiny.2
+  - update-hidden-weight.3
+  - large-weights-saturate.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - apply-merges.3
+  - cosine-of-two.3
+  - rank-neighbors.1
+  - learn-two-merges.1
+  - analogy-score.3
+  - gate-settings.1
+  - three-rnn-steps.3
+  - lstm-output.2
+  - swapped-inputs.1
+  - forget-bias.3
+  - perplexity-of-three.3
+  - greedy-shortfall.3
+  - beam-of-two.1
+  - beam-of-two.2
+  - beam-of-two.3
+  - length-normalized.1
+  - perplexity-per-word.2
+disagreed: []
+flagged: []
