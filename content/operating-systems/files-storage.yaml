@@ -237,7 +237,7 @@ lessons:
               Each pair supplies @{s} TB, so there are @{n / 2} pairs, or @{n} disks.
           - title: Count the harmless choices for each failure
             text: |
-              Any disk may fail first. The second must miss its partner, as @{n - 2} of the other @{n - 1} do. The third must miss two partners, as @{n - 4} of the last @{n - 2} do.
+              Any disk may fail first. The second must miss the first one's partner, as @{n - 2} of the other @{n - 1} do. The third must miss two partners, as @{n - 4} of the last @{n - 2} do.
           - title: Require both to be harmless
             text: |
               The data survives only if the failures are in three different pairs.
@@ -520,14 +520,14 @@ lessons:
     cards:
       - title: Names are not files
         text: |
-          A **hard link**, made by `ln a b`, is another directory entry for the same inode. All such names are equal, and the inode counts them. Removing a name lowers that **link count**. The file is freed only when the count is zero and no process has it open.
+          A **hard link**, made by `ln a b`, is another directory entry for the same inode. All such names are equal, and the inode counts them. Removing a name lowers that **link count**, while renaming with `mv` keeps the inode and its count. The file is freed only when the count is zero and no process has it open.
 
           A **symbolic link**, made by `ln -s a c`, is a separate file holding the path `a`. It is not counted, and its path is looked up afresh on every use.
 
           After `rm a`, the name `b` still works, while `c` dangles.
       - title: Write down the plan first
         text: |
-          Appending a block changes the data, the inode that points to it and the **bitmap** that marks it as used. A crash between these writes leaves them inconsistent.
+          Appending a block changes the data, the inode that points to it and the **bitmap** that marks it as used. A crash between these writes can leave them inconsistent.
 
           A **journal** first logs the new blocks, and then a **commit record**. Only after that are they written to their home locations, and then the log space is freed. Recovery replays committed transactions and ignores the rest.
 

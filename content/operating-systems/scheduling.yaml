@@ -328,7 +328,7 @@ lessons:
           answer: ua + b + uc
           unit: ms
           slips:
-            - value: 8 * q
+            - value: (5 + ceil(ua / q)) * q
               why: That charges a full quantum for every turn. A job gives up the core as soon as it is done.
             - value: a + b
               why: That runs A and B to completion, but C also gets turns before B is done.

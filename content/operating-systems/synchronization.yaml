@@ -528,7 +528,7 @@ lessons:
         title: Building a producer
         skill: 5
         prompt: |
-          In a bounded buffer, `empty` counts free slots, `full` counts items and `mutex` guards the buffer. Order the producer's steps so that it cannot deadlock and does nothing but the insertion while holding `mutex`.
+          In a bounded buffer, `empty` counts free slots, `full` counts items and `mutex` guards the buffer. Order the producer's steps so that it works correctly, cannot deadlock and does nothing but the insertion while holding `mutex`.
         order:
           - text: '`wait(empty)`'
             why: This may block until a consumer acts, so the producer must not yet hold the mutex.

@@ -1,0 +1,23 @@
+agreed:
+  - name-the-hang.1
+  - name-the-hang.2
+  - name-the-hang.3
+  - cure-for-each-hang.1
+  - who-is-stuck.1
+  - fatal-next-request.1
+  - cycle-with-spare-unit.1
+  - rule-and-condition.1
+  - fewest-buffers.1
+  - most-workers.2
+  - consistent-lock-order.1
+  - fewest-to-deadlock.3
+  - safe-sequence.1
+  - safe-or-not.1
+  - safe-or-not.2
+  - fewest-free-for-safety.3
+  - judge-a-request.1
+  - judge-a-request.2
+  - judge-a-request.3
+  - largest-safe-grant.3
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - raid-capacities.3
+  - sstf-order.1
+  - look-travel.1
+  - rebuild-from-parity.1
+  - three-failures-mirrored.2
+  - just-missed-request.3
+  - cold-path-reads.3
+  - largest-file.2
+  - reads-at-an-offset.1
+  - reads-at-an-offset.2
+  - reads-at-an-offset.3
+  - path-through-symlink.1
+  - pointer-block-overhead.2
+  - journal-write-order.1
+  - when-space-returns.2
+  - name-reused.1
+  - partial-append.1
+  - crash-in-ordered-mode.1
+  - crash-in-ordered-mode.2
+  - crash-in-ordered-mode.3
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - read-from-device.1
+  - dup-shares-offset.1
+  - redirect-order.1
+  - redirect-order.2
+  - redirect-order.3
+  - interrupt-batching.2
+  - writes-after-fork.2
+  - which-bit-refuses.1
+  - setuid-opens.1
+  - setuid-opens.2
+  - dropping-root.1
+  - descriptor-outlives-root.1
+  - overrun-until-fault.2
+  - isolation-tool.1
+  - guest-system-call.1
+  - instances-per-host.1
+  - reach-of-a-crash.1
+  - reach-of-a-crash.2
+  - cost-of-exits.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - which-access-faults.2
+  - three-fits.2
+  - segment-in-top-bits.2
+  - free-merge-place.2
+  - which-policy-survives.1
+  - which-policy-survives.2
+  - which-policy-survives.3
+  - waste-in-last-pages.2
+  - translate-decimal.3
+  - stranded-memory.3
+  - buddy-with-header.3
+  - translate-hex.3
+  - flat-table-size.2
+  - effective-access.1
+  - levels-needed.2
+  - sparse-two-level.1
+  - stride-and-tlb.3
+disagreed: []
+flagged: []

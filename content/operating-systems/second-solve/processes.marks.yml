@@ -1,0 +1,19 @@
+agreed:
+  - which-is-privileged.3
+  - steps-of-a-call.1
+  - ways-into-kernel.1
+  - cost-of-small-writes.3
+  - preempting-a-loop.1
+  - label-the-transitions.1
+  - fork-copies-memory.1
+  - trace-three-processes.1
+  - overlap-cpu-and-disk.2
+  - fork-loop-with-exec.1
+  - pick-a-channel.1
+  - shared-or-private.3
+  - user-level-blocking.3
+  - pipe-never-ends.1
+  - wait-before-read.1
+  - wait-before-read.2
+disagreed: []
+flagged: []

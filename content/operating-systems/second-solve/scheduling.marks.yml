@@ -1,0 +1,22 @@
+agreed:
+  - fcfs-average-wait.1
+  - fcfs-with-gap.1
+  - sjf-run-order.1
+  - which-policy-ran.1
+  - which-policy-ran.2
+  - which-policy-ran.3
+  - srtf-total-wait.1
+  - round-robin-finish.1
+  - gaming-the-queue.1
+  - largest-quantum.2
+  - round-robin-arrivals.1
+  - mlfq-newcomer.2
+  - lottery-with-sleeper.1
+  - room-under-edf.1
+  - what-the-bound-proves.1
+  - what-the-bound-proves.2
+  - what-the-bound-proves.3
+  - virtual-runtime-catch-up.3
+  - rm-response-time.3
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - one-interleaving.2
+  - all-outcomes.2
+  - broken-locks.1
+  - broken-locks.2
+  - broken-locks.3
+  - peterson-swapped.1
+  - lowest-possible-count.1
+  - test-and-set-trace.1
+  - semaphore-bookkeeping.2
+  - cas-retry.3
+  - semaphores-force-order.1
+  - ticket-lock-spin.2
+  - producer-steps.1
+  - mutex-taken-too-soon.1
+  - mutex-taken-too-soon.2
+  - lost-wakeup.1
+  - permits-in-flight.1
+  - repair-the-wakeup.1
+  - repair-the-wakeup.2
+disagreed: []
+flagged: []

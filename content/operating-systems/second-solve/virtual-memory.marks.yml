@@ -1,0 +1,20 @@
+agreed:
+  - fault-in-order.1
+  - kinds-of-miss.1
+  - slowdown-from-faults.2
+  - fault-budget.2
+  - dirty-victims.1
+  - fifo-faults.3
+  - lru-faults.1
+  - clock-one-victim.1
+  - clock-one-victim.2
+  - clock-one-victim.3
+  - optimal-versus-lru.1
+  - clock-over-time.1
+  - working-set-size.3
+  - idle-cpu-busy-disk.1
+  - child-writes-range.1
+  - workers-before-thrashing.2
+  - three-sharers.1
+disagreed: []
+flagged: []
