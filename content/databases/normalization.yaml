@@ -63,7 +63,7 @@ lessons:
         prompt: |
           `Sale(id, product, maker, phone)` has @{n} rows, covering @{p} products from @{m} makers. Each product has one maker, and each maker has one phone number.
 
-          How many fewer phone numbers are stored once every fact is kept in just one place?
+          How many fewer cells hold a phone number once every fact is kept in just one place?
         number:
           answer: n - m
           slips:

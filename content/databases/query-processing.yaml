@@ -86,7 +86,7 @@ lessons:
           - title: Count those rows only once
             text: |
               The estimate is $@{A} + @{B} - @{A / b} = @{A + B - A / b}$.
-        takeaway: Alternatives on one column simply add, but alternatives on different columns overlap.
+        takeaway: Counts for different values of one column simply add, but tests on different columns can overlap.
       - id: range-from-a-histogram
         title: A range across three buckets
         skill: 1
@@ -101,7 +101,7 @@ lessons:
         prompt: |
           The histogram counts a table's rows by weight. Treating weight as continuous and evenly spread within each bucket, estimate the rows with a weight between @{lo} and @{hi}.
         figures:
-          - alt: Four buckets of width 20 cover the weights 0 to 80. From the left, their row counts are @{h}.
+          - alt: Four buckets of width 20 cover the weights 0 to 80. From the left, their row counts are @{h[1]}, @{h[2]}, @{h[3]} and @{h[4]}.
             plot: |
               x 0..80 "Weight" step=20
               y 0..1000 "Rows" step=200
@@ -454,7 +454,7 @@ lessons:
         title: Columns that must reach a join
         skill: 5
         prompt: |
-          The table is `Emp(id, name, dept, pay, age)`. What is the smallest set of its columns that can be kept at the point marked with a question mark?
+          This plan joins `Emp(id, name, dept, pay, age)` to `Dept(dept, cap)`. What is the smallest set of `Emp` columns that can be kept at the point marked with a question mark?
         figures:
           - alt: Emp passes through the filter age > 40 and then the marked point. It is joined to Dept on dept, filtered by pay > cap, and finally only name is returned.
             graph: |

@@ -428,7 +428,7 @@ lessons:
               The join has $@{r[1] * s[1]} + @{r[2] * s[2]} = @{r[1] * s[1] + r[2] * s[2]}$ rows.
         takeaway: A join is a small product for each shared value.
       - id: join-along-a-foreign-key
-        title: Joining orders to coupons
+        title: Joining sales to coupons
         skill: 5
         kind: chain
         variants:

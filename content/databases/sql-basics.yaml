@@ -386,7 +386,7 @@ lessons:
             - text: '`0 | 0`'
               why: No row passes, but the sum of no values is NULL in SQL.
             - text: '`3 | NULL`'
-              why: That keeps the rows whose test is unknown. `WHERE` keeps only true ones.
+              why: That keeps the rows whose test is unknown, and lets their NULL spoil the sum. `WHERE` keeps only true rows, and `SUM` skips NULL.
         run:
           sql: |
             CREATE TABLE t(n); INSERT INTO t VALUES (1),(2),(3),(NULL);

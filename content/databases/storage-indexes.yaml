@@ -430,7 +430,7 @@ lessons:
               One city's age range is a single stretch of (city, age). The oldest people everywhere are a single stretch of (age, city).
         takeaway: An index helps most when the entries that you want are next to each other.
       - id: clustered-saving
-        title: The same range through two indexes
+        title: A range through a clustered index
         skill: 5
         variants:
           - {m: 600, r: 40}
@@ -472,7 +472,7 @@ lessons:
 
           How many data pages are read from disk?
         figures:
-          - alt: The index entries with keys 1 to 6 point to the data pages @{p}, in that order.
+          - alt: The index entries with keys 1 to 6 point to the data pages @{p[1]}, @{p[2]}, @{p[3]}, @{p[4]}, @{p[5]} and @{p[6]}, in that order.
             diagram: |
               text -0.2,2 "key" left
               text -0.2,0.2 "page" left

@@ -429,7 +429,7 @@ lessons:
           After a crash, **redo** committed changes going forward, and **undo** unfinished ones going backward. Our **checkpoints** write every changed page to disk, committed or not. Changes before one need no redo, but may still need undoing.
       - title: Two-phase commit
         text: |
-          To commit across several nodes, a **coordinator** asks each to prepare. A node that votes yes first logs that promise, and can no longer decide alone. A node that has not voted yes may abort.
+          To commit across several nodes, a **coordinator** asks each to prepare. A node that votes yes first logs that promise. It can no longer decide alone, and keeps its locks until it learns the outcome. A node that has not voted yes may abort.
 
           If every vote is yes, the coordinator may log "commit" and then announce it. A no vote or a timeout makes it abort, as does restarting with no decision logged. A logged decision is final, so a prepared node that restarts asks what it was.
     problems:
@@ -445,7 +445,7 @@ lessons:
           - text: The node forces a prepared record to disk
             why: Its promise must be able to survive a crash before it is given.
           - text: The node votes yes
-            why: It can now commit whatever happens.
+            why: With that record on disk, it can obey either decision even after a crash.
           - text: The coordinator forces a commit record to disk
             why: It needs every yes vote before deciding.
           - text: The node is told to commit

@@ -1,0 +1,20 @@
+agreed:
+  - parts-of-a-gym.1
+  - where-the-price-goes.1
+  - read-min-max.1
+  - read-min-max.2
+  - read-min-max.3
+  - fewest-reviewers.2
+  - repeat-rentals.1
+  - map-four-rules.1
+  - key-of-an-invoice-line.1
+  - chain-of-weak-entities.1
+  - count-the-foreign-keys.3
+  - key-of-a-ternary.1
+  - rows-for-two-sets.3
+  - costs-of-subtype-designs.1
+  - cascade-down-a-chain.2
+  - cascade-within-a-table.1
+  - cascade-meets-restrict.1
+disagreed: []
+flagged: []

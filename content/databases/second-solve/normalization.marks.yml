@@ -1,0 +1,21 @@
+agreed:
+  - name-the-anomaly.1
+  - surplus-copies.1
+  - dependency-that-survives.1
+  - row-that-fits.1
+  - deduce-the-cell.2
+  - closure-of-a-pair.1
+  - prove-a-key.1
+  - count-candidate-keys.3
+  - highest-normal-form.1
+  - highest-normal-form.2
+  - highest-normal-form.3
+  - highest-normal-form.4
+  - coach-and-sport.1
+  - one-bcnf-split.1
+  - spurious-rows.3
+  - dependency-lost.1
+  - judge-four-splits.1
+  - synthesize-third-normal-form.1
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - broken-promises.1
+  - lost-update.2
+  - serial-order-from-graph.1
+  - arrows-of-a-schedule.1
+  - test-a-schedule.1
+  - test-a-schedule.2
+  - test-a-schedule.3
+  - obeys-two-phases.1
+  - who-waits-for-whom.1
+  - one-victim.1
+  - three-reads.1
+  - write-skew.1
+  - commit-across-nodes.1
+  - recovery-timeline.1
+  - values-after-recovery.3
+  - impossible-disk-state.1
+  - coordinator-goes-silent.1
+  - coordinator-goes-silent.2
+  - coordinator-goes-silent.3
+disagreed: []
+flagged: []
