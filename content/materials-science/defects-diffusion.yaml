@@ -546,11 +546,11 @@ lessons:
               $$\frac{@{q} - (@{p})}{@{round((b - a) / 1000, 8)}} = -@{round(s)}\ \text{K}$$
           - title: Relate that slope to the energy
             text: |
-              A base-10 logarithm is the natural one divided by 2.303.
+              A base-10 logarithm is the natural one divided by $\ln(10) \approx 2.303$.
               $$\log D = \log D_0 - \frac{Q}{2.303R} \cdot \frac{1}{T}$$
           - title: Solve for the activation energy
             text: |
-              Multiply the size of the slope by $2.303R$, which is 0.019144 kJ/(mol·K).
+              Multiply the size of the slope by $R\ln(10)$, which is 0.019144 kJ/(mol·K).
               $$0.019144 \times @{round(s)} \approx @{sig(Q, 3)}\ \text{kJ/mol}$$
         takeaway: Before using an Arrhenius slope, check the base of the logarithm and the scale of the temperature axis.
       - id: carburizing-time

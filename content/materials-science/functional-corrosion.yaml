@@ -625,4 +625,4 @@ lessons:
               Divide by the density and by the anode's area.
               $$\frac{@{fix(W, 2)}}{7.87 \times @{A}} \approx @{fix(d / 10, 3)}\ \text{cm}$$
               The rivets lose @{fix(d, 2)} mm a year.
-        takeaway: A galvanic attack is multiplied by the ratio of cathode area to anode area.
+        takeaway: When oxygen at the cathode limits the current, a galvanic attack is multiplied by the ratio of cathode area to anode area.

@@ -192,7 +192,7 @@ lessons:
         prompt: |
           A cubic compound has equal numbers of cations (radius @{c} pm) and anions (radius @{a} pm). Predict its cell edge.
 
-          For radius ratios from 0.414 to 0.732, the anions form an FCC cell, with cations at the middle of every edge and at the center. Above 0.732, they sit only at the corners, around one central cation.
+          For radius ratios from 0.414 to 0.732, the anions form an FCC cell, with cations at the middle of every edge and at the center. Above 0.732, the anions sit only at the corners, around one central cation.
         number:
           answer: A
           decimals: 0
@@ -264,7 +264,7 @@ lessons:
             why: It is 80 °C below its glass transition, so its chains are frozen in place.
           - left: Polymer Q
             right: A rubber that springs back
-            why: Its mobile chains uncoil, and the crosslinks pull them back.
+            why: Its mobile chains uncoil under load and then coil up again, since the crosslinks keep them from sliding apart.
           - left: Polymer R
             right: A tough solid that can be drawn
             why: Its crystals carry load and can yield, while mobile chains between them prevent shattering.

@@ -82,7 +82,7 @@ lessons:
           - title: Follow it to the solid region
             text: |
               Going right meets the solidus at @{s} wt% B. The solid is richer in B, the component that melts higher.
-        takeaway: In a two-phase region, the temperature alone fixes the composition of each phase.
+        takeaway: In a binary alloy's two-phase region, the temperature alone fixes the composition of each phase.
       - id: mass-of-solid
         title: How much of a melt has frozen
         skill: 2

@@ -1,0 +1,21 @@
+agreed:
+  - bond-from-electronegativity.1
+  - ionic-fraction.1
+  - two-energy-wells.1
+  - elements-from-behavior.1
+  - elements-from-behavior.2
+  - modulus-from-a-well.2
+  - formula-from-a-cell.1
+  - density-from-a-radius.2
+  - packing-of-two-sizes.2
+  - neighbors-from-density.1
+  - neighbors-from-density.2
+  - neighbors-from-density.3
+  - volume-change-of-a-transformation.2
+  - direction-in-a-cube.1
+  - plane-in-a-cube.2
+  - spacing-from-a-peak.3
+  - radius-from-a-peak.1
+  - predict-the-third-peak.3
+disagreed: []
+flagged: []

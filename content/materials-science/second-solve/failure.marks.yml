@@ -1,0 +1,20 @@
+agreed:
+  - read-three-fractures.1
+  - steel-for-a-cold-site.1
+  - critical-center-crack.2
+  - proof-test-margin.1
+  - strongest-cracked-part.1
+  - strongest-cracked-part.2
+  - strongest-cracked-part.3
+  - measures-of-a-cycle.2
+  - peak-from-ratio-and-amplitude.3
+  - hours-from-an-sn-curve.3
+  - diameter-for-endless-life.3
+  - flights-to-failure.2
+  - rate-from-a-creep-curve.1
+  - time-to-close-a-gap.1
+  - life-from-a-hot-test.1
+  - stress-for-a-creep-limit.1
+  - hottest-service-temperature.2
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - modulus-from-a-rod.1
+  - offset-yield-from-a-curve.1
+  - true-stress-at-peak-load.1
+  - true-strain-in-a-neck.2
+  - stretch-for-a-final-length.1
+  - shear-on-a-slip-plane.3
+  - strength-of-finer-grains.3
+  - rank-crystals-by-yield.1
+  - grain-size-for-a-target.3
+  - yield-from-indices.3
+  - stages-of-an-anneal.1
+  - strongest-solute.1
+  - anneal-from-a-curve.1
+  - anneal-from-a-curve.2
+  - grains-along-a-taper.1
+  - diameter-before-the-last-draw.1
+disagreed: []
+flagged: []

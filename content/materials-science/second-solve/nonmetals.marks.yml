@@ -1,0 +1,20 @@
+agreed:
+  - coordination-from-radii.1
+  - coordination-from-radii.2
+  - coordination-from-radii.3
+  - strength-from-a-bend-test.1
+  - neighbors-of-an-anion.1
+  - load-for-another-bar.1
+  - cell-edge-from-ionic-radii.3
+  - four-polymers-at-room-temperature.1
+  - degree-of-polymerization.1
+  - branches-and-properties.1
+  - structure-from-a-modulus-curve.1
+  - number-average-of-a-blend.2
+  - fibers-for-a-target-modulus.3
+  - share-of-the-load.2
+  - stretch-across-the-fibers.1
+  - modulus-from-a-burn-off.1
+  - load-at-a-fiber-limit.1
+disagreed: []
+flagged: []
