@@ -436,7 +436,7 @@ lessons:
         text: |
           **Inclination** is an orbit's tilt from the equator. It sets the highest latitude that the satellite flies over, and beyond $90^\circ$ the motion is westward.
 
-          A **low** orbit, a few hundred kilometers up, is cheapest to reach. A **polar** one passes over every latitude as Earth turns beneath it. Near $98^\circ$, Earth's bulge swings a low orbit's plane around once a year. This **sun-synchronous** orbit passes at the same local times each day.
+          A **low** orbit, a few hundred kilometers up, is cheapest to reach. A **polar** one passes over every latitude as Earth turns beneath it. Near $98^\circ$, Earth's bulge swings a low orbit's plane around once a year. This **sun-synchronous** orbit crosses each latitude at the same local times all year.
 
           A **geostationary** satellite circles eastward above the equator once a day, so it hangs still in the sky.
     problems:

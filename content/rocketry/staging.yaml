@@ -441,7 +441,7 @@ lessons:
 
           So stages with the same exhaust velocity and structural coefficient carry the most payload when they give **equal delta-v**. They then have equal mass ratios, and each ignition mass is the same multiple of the load above. A stack might go 32 t, 8 t, and then 2 t of payload.
 
-          If one stage has a faster exhaust, it should take a larger share.
+          If one stage differs only in having a faster exhaust, it should take a larger share.
     problems:
       - id: blend-by-flow
         title: Two boosters and a core

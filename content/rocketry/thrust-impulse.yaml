@@ -445,7 +445,7 @@ lessons:
             why: Its fuel and oxidizer are already together in the case, so nothing has to be piped.
           - left: An upper stage that needs 100 kN at 450 s
             right: Liquid
-            why: Only liquid hydrogen and oxygen, of these choices, combine that thrust and specific impulse.
+            why: Of these four, only a liquid engine, burning hydrogen with oxygen, combines that thrust and specific impulse.
           - left: A stoppable motor with solid fuel
             right: Hybrid
             why: Cutting off its liquid oxidizer stops the solid fuel from burning.

@@ -1,0 +1,20 @@
+agreed:
+  - past-the-throat.1
+  - speed-from-cooling.3
+  - warm-the-gas.1
+  - rank-four-exhausts.1
+  - density-at-the-exit.3
+  - three-plumes.1
+  - thrust-on-the-pad.3
+  - height-of-best-match.2
+  - thrust-partway-up.1
+  - when-the-big-bell-wins.1
+  - characteristic-velocity.2
+  - throat-for-a-thrust.2
+  - coefficient-from-impulse.1
+  - chamber-or-nozzle.1
+  - chamber-or-nozzle.2
+  - chamber-or-nozzle.3
+  - exit-diameter.2
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - gravity-at-a-station.1
+  - speed-around-a-world.1
+  - height-for-weaker-gravity.3
+  - laps-in-a-day.3
+  - hover-over-one-spot.3
+  - eccentricity-from-altitudes.3
+  - rank-points-by-speed.1
+  - speed-at-apogee.3
+  - shape-from-two-speeds.2
+  - apogee-from-cutoff.3
+  - orbit-for-each-mission.1
+  - classify-a-path.1
+  - classify-a-path.2
+  - classify-a-path.3
+  - escape-from-orbital-speed.2
+  - gap-between-passes.1
+  - speed-left-over.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - push-in-a-vacuum.1
+  - thrust-from-a-test.1
+  - liftoff-acceleration.1
+  - engines-with-a-spare.2
+  - waiting-to-lift.2
+  - exhaust-on-another-world.2
+  - triangular-curve.1
+  - average-of-spike-and-plateau.2
+  - rank-by-economy.1
+  - weigh-before-and-after.3
+  - four-jobs.1
+  - flow-for-a-thrust.3
+  - xenon-endurance.2
+  - first-tank-to-empty.1
+  - thruster-within-two-limits.1
+  - thruster-within-two-limits.2
+  - thruster-within-two-limits.3
+disagreed: []
+flagged: []
