@@ -431,7 +431,7 @@ lessons:
         text: |
           **Isobars** join places of equal pressure. Air is pushed across them from high to low, harder where they are close together. Earth's rotation deflects moving air to its **right** in the Northern Hemisphere and its **left** in the Southern. This is the **Coriolis effect**.
 
-          Well above the ground, the two balance, and the wind blows **along** the isobars. In the north, low pressure is on its left, so it circles a low counterclockwise. Near the ground, friction slows the wind and lets it angle toward low pressure.
+          Well above the ground, the two balance, and the wind blows **along** the isobars. In the Northern Hemisphere, low pressure is on its left, so it circles a low counterclockwise. Near the ground, friction slows the wind and lets it angle toward low pressure.
         figures:
           - alt: In the Northern Hemisphere, a wind blows up the page. The pressure force points left toward a low, and the Coriolis effect points right toward a high.
             diagram: |
@@ -512,6 +512,7 @@ lessons:
             - id: west
               text: Toward the west
               why: That would be right in the other hemisphere. Here the air is deflected to its @{turn}.
+        verify: 'c = cross([answer == "east" ? 1 : (answer == "west" ? -1 : 0), answer == "north" ? 1 : (answer == "south" ? -1 : 0), 0], [0, 0, half == "Northern" ? 1 : -1]); c[2] == sign(n - s)'
         steps:
           - title: Find the direction of the pressure force
             text: |
@@ -522,7 +523,7 @@ lessons:
           - title: Check that the forces then balance
             text: |
               For a wind toward the @{key}, the deflection points @{low == "north" ? "south" : "north"}, directly against the pressure force.
-        takeaway: Without friction, the wind follows the isobars with low pressure on its left in the north, and on its right in the south.
+        takeaway: Without friction, the wind follows the isobars with low pressure on its left in the Northern Hemisphere, and on its right in the Southern.
       - id: surface-wind-near-a-low
         title: The surface wind beside a storm
         skill: 5
@@ -560,7 +561,7 @@ lessons:
         steps:
           - title: Start with the wind that would blow without friction
             text: |
-              It circles a northern low counterclockwise, so on the @{side} side it heads @{along}.
+              In this hemisphere it circles a low counterclockwise, so on the @{side} side it heads @{along}.
           - title: Work out what friction changes
             text: |
               Slower air is deflected less, so the pressure force draws it partly toward the center. From T, that is @{inward}.
@@ -619,7 +620,7 @@ lessons:
           - {h: 7, n: 200, v: 40, r: 1.5}
           - {h: 8, n: 100, v: 40, r: 2}
         prompt: |
-          Thin cloud shows that the surface of an approaching warm front is @{h} km above you. That surface rises 1 km for every @{n} km along the ground, and the front moves at @{v} km/h. Rain will begin when it is @{r} km overhead. How long is it until the rain?
+          Thin cloud shows that the surface of an approaching warm front is @{h} km above you. That surface rises 1 km for every @{n} km along the ground, and the front moves at @{v} km/h. Rain will begin when the surface is @{r} km overhead. How long is it until the rain?
         number:
           answer: (h - r) * n / v
           decimals: 1

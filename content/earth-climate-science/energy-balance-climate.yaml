@@ -11,7 +11,7 @@ lessons:
     cards:
       - title: Albedo is the share reflected
         text: |
-          A surface's **albedo** $a$ is the fraction of sunlight that it reflects, so it absorbs the fraction $1 - a$. Sand with an albedo of 0.4 absorbs 300 of every 500 watts.
+          A surface's **albedo** $a$ is the fraction of sunlight that it reflects, so it absorbs the fraction $1 - a$. Grass with an albedo of 0.25 absorbs 450 of every 600 watts.
 
           A planet blocks a **disk** of sunlight, but its whole sphere has four times that area. If the beam carries $S$ watts per square meter, the average absorbed over day and night and all latitudes is
           $$F = \frac{S(1 - a)}{4}$$
@@ -237,7 +237,7 @@ lessons:
               height 140
       - title: What shapes a region's climate
         text: |
-          **Latitude** sets the sunlight and the rain belts. Air rises near the equator, cools and rains. It sinks near 30°, warming and drying into deserts. These belts shift toward whichever hemisphere has summer, so west coasts near 35° have dry summers and stormy winters.
+          **Latitude** sets the sunlight and the rain belts. Air rises near the equator, cools and rains. It sinks near 30°, warming and drying into deserts. In both hemispheres, the tropical **trade winds** come from the east, and the midlatitude **westerlies** come from the west.
 
           **Mountains** wring rain from air on their windward side, and leave a dry **rain shadow** behind them. High ground is also colder.
 
@@ -539,7 +539,7 @@ lessons:
               They take their oxygen from that water, and take up still more of the heavy kind in the cold.
         takeaway: Ice cores and seafloor shells record the same ice age with opposite isotope shifts.
       - id: orbit-for-an-ice-sheet
-        title: The best orbit for growing ice
+        title: An orbit and an ice sheet
         skill: 6
         kind: chain
         variants:

@@ -467,7 +467,7 @@ lessons:
         text: |
           An isotope clock starts when a crystal forms. Sand grains are older than the bed that they end up in, so they give only its **greatest** possible age.
 
-          Volcanic ash crystallizes and falls at almost the same time, so it dates its own level. A fossil above an ash of 30 Ma (million years ago) and below one of 26 Ma lived between those dates. If sediment built up steadily, a fossil halfway between them is about 28 million years old.
+          The crystals in volcanic ash form shortly before it falls, so an ash bed dates its own level. A fossil above an ash of 30 Ma (million years ago) and below one of 26 Ma lived between those dates. If sediment built up steadily, a fossil halfway between them is about 28 million years old.
 
           A dike that cuts a bed gives that bed's **least** possible age.
     problems:
@@ -507,13 +507,13 @@ lessons:
         title: Two clocks that disagree
         skill: 4
         prompt: |
-          In one granite, zircon gives a uranium-lead age of 900 million years. Mica gives a potassium-argon age of 300 million years. Argon is a gas that escapes from hot mica, while zircon holds its lead. What best explains the two ages?
+          In one granite, zircon gives a uranium-lead date of 900 Ma (million years ago). Mica gives a potassium-argon date of 300 Ma. Argon is a gas that escapes from hot mica, while zircon holds its lead. What best explains the two dates?
         choice:
-          right: It formed at 900 and was hot at 300
+          right: It formed 900 Ma and was reheated 300 Ma
           wrong:
-            - text: It formed at 300 and was hot at 900
+            - text: It formed 300 Ma and was reheated 900 Ma
               why: Ages count backward, so that would heat the granite before it existed.
-            - text: It formed at 600, midway between them
+            - text: It formed 600 Ma, midway between the dates
               why: The two clocks started at different events, so their average dates nothing.
             - text: Heat made the potassium decay faster
               why: Heat in the crust does not change decay rates, and faster decay would make the mica look older.

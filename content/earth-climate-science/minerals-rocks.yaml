@@ -127,7 +127,7 @@ lessons:
           - {m: 63, a: 30, b: 45, name: chalcopyrite}
           - {m: 77, a: 25, b: 29, name: gold}
         prompt: |
-          A golden lump has a mass of @{m} g. When it is lowered into a measuring cylinder, the water rises from @{a} mL to @{b} mL. To tell whether it is gold, a prospector needs its density. What is it?
+          A golden lump has a mass of @{m} g. When it is lowered into a measuring cylinder, the water rises from @{a} mL to @{b} mL. A prospector wants to know whether it is gold. What is its density?
         number:
           answer: m / (b - a)
           decimals: 1
@@ -352,7 +352,7 @@ lessons:
               The salt grew in place from evaporating water. The other three are made of pieces of older rock.
           - title: Judge the energy from the grain size
             text: |
-              The gentlest current keeps clay afloat, so its layers mean still water. Pebbles and blocks need a strong current or a fall.
+              The gentlest current keeps clay suspended, so its layers mean still water. Pebbles and blocks need a strong current or a fall.
           - title: Judge the distance from the shape
             text: |
               Collisions in a river round off corners. Sharp blocks lie close to where they broke loose.

@@ -321,6 +321,7 @@ lessons:
             - id: west
               text: One blowing toward the west
               why: A wind across this coast drives the surface layer north or south, and opens little gap.
+        verify: 'm = cross([answer == "east" ? 1 : (answer == "west" ? -1 : 0), answer == "north" ? 1 : (answer == "south" ? -1 : 0), 0], [0, 0, half == "Northern" ? 1 : -1]); m[1] * (sx - lx) > 0'
         steps:
           - title: Decide which way the surface water must go
             text: |
@@ -579,7 +580,7 @@ lessons:
             plot: |
               x 0..15 "Distance east (1000 km)" step=5
               y 200..0 "Depth (m)" step=50
-              line 0,155 15,50 "Normal" dashed at=2
+              line 0,155 15,50 "Normal" dashed at=@{w > 155 ? 4 : 2} @{w > 155 ? "above" : "below"}
               line 0,@{w} 15,@{z} "Now" at=13
         choice:
           pick: key

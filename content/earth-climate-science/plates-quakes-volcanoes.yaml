@@ -460,7 +460,7 @@ lessons:
         text: |
           Each step of 1 in **magnitude** means about 10 times the wave height on a seismogram at the same distance, and about **32 times the energy**. For a difference $\Delta M$,
           $$\text{energy ratio} = 10^{1.5\,\Delta M}$$
-          A magnitude 8 earthquake is 4 steps above a magnitude 4. It releases $10^6$, or a million, times as much energy. This is why a few great earthquakes release more than all of the small ones together.
+          A magnitude 9 earthquake is 6 steps above a magnitude 3. It releases $10^9$, or a billion, times as much energy. This is why a few great earthquakes release more than all of the small ones together.
       - title: Sticky magma traps gas
         text: |
           Silica links into networks in a melt, so more silica means a higher **viscosity**, or resistance to flow. Cooling raises it too. Basalt has about 50% silica, andesite 60% and rhyolite over 70%.

@@ -1,0 +1,25 @@
+agreed:
+  - name-the-layers.1
+  - find-the-tropopause.3
+  - humidity-from-dew-point.2
+  - winter-air-indoors.2
+  - cooling-to-fog.1
+  - cumulus-base.2
+  - rank-by-stability.1
+  - classify-a-sounding.1
+  - classify-a-sounding.2
+  - classify-a-sounding.3
+  - top-of-a-thermal.1
+  - over-the-mountain.2
+  - approach-of-a-warm-front.1
+  - wind-along-isobars.1
+  - wind-along-isobars.2
+  - wind-along-isobars.3
+  - surface-wind-near-a-low.1
+  - surface-wind-near-a-low.2
+  - surface-wind-near-a-low.3
+  - front-in-a-station-log.1
+  - front-in-a-station-log.2
+  - hours-until-the-front.2
+disagreed: []
+flagged: []

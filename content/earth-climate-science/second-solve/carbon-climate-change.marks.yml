@@ -1,0 +1,19 @@
+agreed:
+  - stay-in-the-plants.3
+  - short-stay-long-problem.1
+  - forcing-from-a-rise.3
+  - rank-four-rises.1
+  - emissions-to-forcing.2
+  - feedback-or-forcing.1
+  - trace-a-cloud-loop.1
+  - trace-a-cloud-loop.2
+  - warming-from-net-forcing.1
+  - level-for-a-limit.2
+  - warming-still-to-come.2
+  - which-melt-raises-the-sea.1
+  - expansion-of-two-layers.1
+  - rise-from-an-ice-sheet.1
+  - years-at-a-steady-rate.1
+  - cost-of-a-delay.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - rank-absorbed-sunlight.1
+  - shrinking-sea-ice.2
+  - effective-temperature.2
+  - satellite-budget.3
+  - farther-from-the-star.3
+  - one-layer-surface.3
+  - four-places.1
+  - which-town-is-dry.1
+  - which-town-is-dry.2
+  - after-adding-greenhouse-gas.1
+  - leaky-layer.3
+  - cooling-from-an-ice-core.1
+  - three-orbital-cycles.1
+  - ice-and-shells.1
+  - orbit-for-an-ice-sheet.1
+  - orbit-for-an-ice-sheet.2
+  - snow-that-survives.3
+disagreed: []
+flagged: []

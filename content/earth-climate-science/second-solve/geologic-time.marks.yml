@@ -1,0 +1,21 @@
+agreed:
+  - name-the-contact.1
+  - beds-dike-and-cover.1
+  - story-of-a-surface.1
+  - which-way-up.1
+  - which-way-up.2
+  - time-in-a-gap.3
+  - best-index-fossil.1
+  - milestones-of-life.1
+  - history-in-a-day.2
+  - overlapping-ranges.2
+  - match-two-cliffs.1
+  - age-from-a-ratio.1
+  - reheated-crystal.1
+  - fossil-between-ashes.3
+  - tightest-bracket.3
+  - era-of-an-ash.1
+  - era-of-an-ash.2
+  - era-of-an-ash.3
+disagreed: []
+flagged: []

@@ -1,0 +1,30 @@
+agreed:
+  - name-the-pale-mineral.1
+  - name-the-pale-mineral.2
+  - name-the-pale-mineral.3
+  - structure-and-breakage.1
+  - density-of-a-nugget.3
+  - cracks-in-a-dark-grain.1
+  - cracks-in-a-dark-grain.2
+  - cleavage-from-a-formula.1
+  - cleavage-from-a-formula.2
+  - cleavage-from-a-formula.3
+  - rank-by-scratching.1
+  - four-igneous-textures.1
+  - four-sedimentary-settings.1
+  - sieved-sediment.1
+  - sieved-sediment.2
+  - sieved-sediment.3
+  - sheet-between-layers.1
+  - sheet-between-layers.2
+  - shifting-shoreline.1
+  - shifting-shoreline.2
+  - rank-by-grade.1
+  - label-the-cycle.1
+  - depth-of-a-schist.2
+  - three-forms-of-one-mineral.1
+  - three-forms-of-one-mineral.2
+  - three-forms-of-one-mineral.3
+  - history-of-a-pebble.1
+disagreed: []
+flagged: []

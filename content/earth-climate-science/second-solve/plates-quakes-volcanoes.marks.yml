@@ -1,0 +1,21 @@
+agreed:
+  - four-boundary-landscapes.1
+  - full-spreading-rate.3
+  - age-of-an-ocean.2
+  - dipping-earthquakes.1
+  - dipping-earthquakes.2
+  - change-of-spreading-rate.3
+  - what-each-wave-shows.1
+  - distance-from-a-seismogram.2
+  - three-stations.1
+  - three-stations.2
+  - three-stations.3
+  - echo-from-the-core.1
+  - seconds-of-warning.1
+  - rank-magmas.1
+  - energy-of-two-quakes.2
+  - forecast-an-eruption.1
+  - small-quakes-as-a-valve.3
+  - energy-from-two-traces.1
+disagreed: []
+flagged: []

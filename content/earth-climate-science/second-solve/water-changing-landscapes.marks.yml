@@ -1,0 +1,20 @@
+agreed:
+  - four-outcrops.1
+  - shattered-block.1
+  - making-a-slope-safer.1
+  - rainfall-threshold.1
+  - rainfall-threshold.2
+  - rainfall-threshold.3
+  - pore-pressure-to-fail.2
+  - change-in-storage.3
+  - discharge-of-a-channel.3
+  - below-a-confluence.3
+  - evaporation-from-a-gauge.3
+  - share-of-a-storm.3
+  - four-signatures.1
+  - valley-within-a-valley.1
+  - flow-through-an-aquifer.3
+  - which-way-between-wells.3
+  - spill-reaches-a-well.3
+disagreed: []
+flagged: []
