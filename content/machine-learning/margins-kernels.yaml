@@ -79,6 +79,9 @@ lessons:
             - {text: '(2, 3)', why: It lies on the boundary itself. A hard margin keeps that empty.}
             - {text: '(5, 4)', why: The largest score marks the point farthest from the margin.}
             - {text: '(0, 1)', why: It scores 1 only if the bias is dropped.}
+        run:
+          python: |
+            print(*[p for p in [(2, 3), (5, 4), (0, 1), (1, 3)] if abs(sum(p) - 5) == 1])
         steps:
           - {title: Say where support vectors lie, text: 'They touch the margin edges, with scores of $+1$ or $-1$.'}
           - {title: Score the candidates, text: '(1, 3) scores $-1$, (2, 3) scores 0, (5, 4) scores 4 and (0, 1) scores $-4$.'}
@@ -207,7 +210,7 @@ lessons:
         steps:
           - {title: Turn widths into weights, text: 'Since $\|w\|$ is 2 over the width, it is 1 for P and 4 for Q.'}
           - {title: Write both objectives, text: 'P costs $0.5 + @{h}C$. Q costs $4^2/2 = 8$.'}
-          - {title: Find the tie, text: 'They match at $C = 7.5/@{h} = @{7.5/h}$. Above that, P is dearer.'}
+          - {title: Find the tie, text: 'They match at $C = 7.5/@{h} = @{7.5/h}$. Above that, P costs more.'}
         takeaway: A high enough cost trades margin for fit.
   - id: kernels
     title: Feature Maps and Kernels

@@ -204,6 +204,12 @@ lessons:
             - {text: '2, 4, 8', why: The reward needs a third sweep to reach P.}
             - {text: '0, 2, 4', why: That discounts the immediate reward on entering the goal.}
             - {text: '0, 4, 16', why: An update replaces the old value instead of adding to it.}
+        run:
+          python: |
+            p = q = r = 0
+            for _ in range(2):
+                p, q, r = q / 2, r / 2, 8
+            print("%g, %g, %g" % (p, q, r))
         steps:
           - {title: Run the first sweep, text: 'All next values are zero, so only R changes, to 8.'}
           - {title: Run the second sweep, text: 'Q now gets $0.5 \times 8 = 4$, and R is again 8.'}

@@ -15,7 +15,7 @@ lessons:
         figures:
           - alt: The root asks whether mass is at most 2 kg. Yes leads to Bike and no to Van.
             graph: |
-              digraph { node [shape=box]; a [label="mass ≤ 2 kg?"]; a -> Bike [label=yes]; a -> Van [label=no] }
+              digraph { nodesep=0.7; node [shape=box]; a [label="mass ≤ 2 kg?"]; a -> Bike [label=yes]; a -> Van [label=no] }
       - title: How mixed is a node?
         text: |
           With class proportions $p_k$, **Gini impurity** and **entropy** are
@@ -30,7 +30,7 @@ lessons:
         figures:
           - alt: The root tests wait ≤ 4. If yes, users ≤ 20 gives Low, else Mid. If no, users ≤ 50 gives High, else Top.
             graph: |
-              digraph { node [shape=box]; a [label="wait ≤ 4?"]; b [label="users ≤ 20?"]; c [label="users ≤ 50?"]
+              digraph { nodesep=0.5; node [shape=box]; a [label="wait ≤ 4?"]; b [label="users ≤ 20?"]; c [label="users ≤ 50?"]
               a -> b [label=yes]; a -> c [label=no]; b -> Low [label=yes]; b -> Mid [label=no]; c -> High [label=yes]; c -> Top [label=no] }
         choice:
           right: Mid
@@ -129,6 +129,13 @@ lessons:
             - {text: '(1, 0) and (3, 4)', why: The pure child holds only one example of eight.}
             - {text: '(3, 1) and (1, 3)', why: Equal sizes earn nothing. This leaves 0.81 bits.}
             - {text: '(2, 2) and (2, 2)', why: That has the highest remaining entropy and so no gain.}
+        run:
+          python: |
+            from math import log2
+            def bits(a, b):
+                return sum(c * log2((a + b) / c) for c in (a, b) if c)
+            a, b = min([(1, 0), (3, 1), (2, 2), (3, 0)], key=lambda s: bits(*s) + bits(4 - s[0], 4 - s[1]))
+            print((a, b), "and", (4 - a, 4 - b))
         steps:
           - {title: Decide what to compare, text: 'All start from 1 bit, so the least weighted child entropy wins.'}
           - {title: Score the equal-sized splits, text: 'Children of (2, 2) leave 1 bit. Children of (3, 1) and (1, 3) leave 0.81.'}
@@ -138,19 +145,19 @@ lessons:
         title: The gain from a split
         skill: 3
         kind: chain
-        variants: [{k: 2}, {k: 3}, {k: 4}]
-        let: {G: 2 * k * (10-k) / 100}
-        prompt: A split sends @{k} positives and @{k} negatives left, and @{10-2*k} positives alone right. What is the decrease in size-weighted Gini impurity?
+        variants: [{k: 4}, {k: 3}, {k: 8}]
+        let: {G: 2 * k * (20-k) / 400}
+        prompt: A split sends @{k} positives and @{k} negatives left, and @{20-2*k} positives alone right. What is the decrease in size-weighted Gini impurity?
         number:
-          answer: G - k/10
+          answer: G - k/20
           slips:
             - {value: G - 0.25, why: That averages the children equally although their sizes differ.}
-            - {value: k/10, why: That is the impurity remaining after the split.}
-        verify: near(answer, 2 * (k/5) * (1-k/5) * (1-0.5)^2)
+            - {value: k/20, why: That is the impurity remaining after the split.}
+        verify: near(answer, 2 * (k/10) * (1-k/10) * (1-0.5)^2)
         steps:
-          - {title: Rebuild the parent, text: 'It has @{k} negatives in 10, so $G = 1 - @{k/10}^2 - @{1-k/10}^2 = @{G}$.'}
-          - {title: Weight the children, text: 'The pure child adds 0. The even one holds @{2*k} of 10 and adds $@{k/5} \times 0.5 = @{k/10}$.'}
-          - {title: Subtract what remains, text: 'The split removes $@{G} - @{k/10} = @{G-k/10}$.'}
+          - {title: Rebuild the parent, text: 'It has @{k} negatives in 20, so $G = 1 - @{k/20}^2 - @{1-k/20}^2 = @{G}$.'}
+          - {title: Weight the children, text: 'The pure child adds 0. The even one holds @{2*k} of 20 and adds $@{k/10} \times 0.5 = @{k/20}$.'}
+          - {title: Subtract what remains, text: 'The split removes $@{G} - @{k/20} = @{G-k/20}$.'}
         takeaway: Weight each child's impurity by its share of examples.
       - id: choose-subtree
         title: How far to prune
@@ -162,6 +169,10 @@ lessons:
             - {text: The 1-leaf tree, why: That minimizes the penalty alone.}
             - {text: The 5-leaf tree, why: Its two extra leaves cost 4 and save only 3 errors.}
             - {text: The 9-leaf tree, why: That minimizes training error alone.}
+        run:
+          python: |
+            errors = {1: 20, 3: 9, 5: 6, 9: 1}
+            print("The %d-leaf tree" % min(errors, key=lambda n: errors[n] + 2 * n))
         steps:
           - {title: Price the leaves, text: 'At 2 each, the penalties are 2, 6, 10 and 18.'}
           - {title: Add the errors, text: 'The costs are $20 + 2 = 22$, $9 + 6 = 15$, $6 + 10 = 16$ and $1 + 18 = 19$.'}

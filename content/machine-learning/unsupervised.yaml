@@ -239,6 +239,10 @@ lessons:
             - {text: Keep 1, why: The largest alone explains only half.}
             - {text: Keep 2, why: That stops at 75% before crossing the target.}
             - {text: Keep 4, why: That meets the target with one to spare.}
+        run:
+          python: |
+            v = [20, 10, 6, 3, 1]
+            print("Keep", min(k for k in range(6) if sum(v[k:]) <= 0.15 * sum(v)))
         steps:
           - {title: Total the variance, text: 'The eigenvalues sum to $20 + 10 + 6 + 3 + 1 = 40$.'}
           - {title: Convert the target, text: 'We need $0.85 \times 40 = 34$.'}
