@@ -236,7 +236,7 @@ lessons:
           - If it is on another port, it **forwards** the frame there alone.
           - If it is on the arrival port, it **discards** the frame.
 
-          With an empty table, a frame from X to Y is flooded. Y's reply goes only to X, whose port is now known. A host that never sends is never learned.
+          With an empty table, a frame from X to Y is flooded. Y's reply goes only to X, whose port is now known. A host that never sends is never learned, and an entry **ages out** if its host sends nothing for a while.
     problems:
       - id: shortest-safe-frame
         title: The shortest safe frame

@@ -11,7 +11,7 @@ lessons:
     cards:
       - title: Opening and closing
         text: |
-          A client opens with a **SYN**, the server answers with a **SYN-ACK**, and the client sends an **ACK**, which may carry data. Each side picks its own initial sequence number.
+          A client opens with a **SYN**, the server answers with a **SYN-ACK**, and the client sends an **ACK**, which may carry data. Each side picks its own initial sequence number, and is connected once it gets the acknowledgment of that number.
 
           Each direction closes by itself. A **FIN** says that its sender has no more data, and is acknowledged like data. The other side may go on sending until it sends its own FIN. The side that closed first then lingers in **TIME-WAIT**, in case its last ACK was lost.
         figures:

@@ -13,7 +13,7 @@ lessons:
         text: |
           **NRZ** holds the signal high for a 1 and low for a 0. A long run of equal bits has no edges, so the receiver's clock can drift. **NRZI** changes level at the start of a 1, and holds its level for a 0.
 
-          **Manchester** coding has an edge in the **middle** of every bit. In Ethernet's version, rising means 1 and falling means 0. Edges between bits only get the level ready. This keeps the clocks in step, but needs two signal levels for each bit. The signal here carries 1, 1, 0.
+          **Manchester** coding has an edge in the **middle** of every bit. In Ethernet's version, rising means 1 and falling means 0. Edges between bits only get the level ready. This keeps the clocks in step, but needs two symbols for each bit. The signal here carries 1, 1, 0.
         figures:
           - alt: A Manchester signal rises in the middle of the first bit, rises in the middle of the second, and falls in the middle of the third.
             plot: |
@@ -82,7 +82,7 @@ lessons:
         prompt: |
           This signal was low before time 0, and carries six bits in **NRZI**, where a change of level means 1. Bits start at whole-number times. What are they?
         figures:
-          - alt: 'With 1 for high, the levels in the six bit times are @{b}.'
+          - alt: 'With 1 for high, the levels in the six bit times are @{b[1]}, @{b[2]}, @{b[3]}, @{b[4]}, @{b[5]} and @{b[6]}.'
             plot: |
               x 0..6 "Time (bits)" step=1
               y 0..3 hidden

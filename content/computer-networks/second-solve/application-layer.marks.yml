@@ -1,0 +1,22 @@
+agreed:
+  - four-responses.1
+  - cached-logo.1
+  - cached-logo.2
+  - cached-logo.3
+  - one-persistent-connection.1
+  - parallel-connections.3
+  - rank-four-browsers.1
+  - cold-lookup.1
+  - partly-cached-lookup.2
+  - journey-of-an-email.1
+  - choose-a-mail-server.1
+  - choose-a-mail-server.2
+  - choose-a-mail-server.3
+  - stale-address.2
+  - two-levels-of-cache.1
+  - server-alone.3
+  - swarm-time.1
+  - upload-for-a-deadline.2
+  - cache-relieves-a-link.1
+disagreed: []
+flagged: []

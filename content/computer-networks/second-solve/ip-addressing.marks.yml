@@ -1,0 +1,23 @@
+agreed:
+  - landmarks-of-a-block.2
+  - prefix-for-a-lab.3
+  - neighbor-or-not.3
+  - carve-three-subnets.2
+  - one-summary-route.2
+  - longest-match.1
+  - longest-match.2
+  - longest-match.3
+  - longest-match.4
+  - offset-of-the-last-fragment.2
+  - size-from-a-fragment.2
+  - addresses-on-an-interface.3
+  - fragments-of-fragments.3
+  - shorten-an-address.1
+  - reply-through-nat.1
+  - reply-through-nat.2
+  - reply-through-nat.3
+  - two-nats.1
+  - inside-an-ipv6-prefix.2
+  - homes-per-address.3
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - four-faults.1
+  - sources-along-a-path.1
+  - sources-along-a-path.2
+  - small-message-efficiency.1
+  - bytes-for-a-file.3
+  - voice-on-the-wire.3
+  - last-bit-arrives.1
+  - file-over-a-circuit.3
+  - chance-of-overload.1
+  - most-users-admitted.1
+  - length-from-delays.1
+  - download-time.3
+  - delay-with-a-queue.2
+  - packets-in-a-pipeline.1
+  - fair-share-of-a-core.1
+  - tail-of-a-burst.2
+disagreed: []
+flagged: []

@@ -1,0 +1,22 @@
+agreed:
+  - crc-of-five-bits.1
+  - useful-slots.3
+  - wait-among-unequals.3
+  - collisions-from-silence.1
+  - error-a-crc-misses.3
+  - shortest-safe-frame.2
+  - third-frame.1
+  - third-frame.2
+  - third-frame.3
+  - reach-at-a-higher-rate.2
+  - frames-seen-by-a-bystander.2
+  - host-that-moves.1
+  - first-page-after-joining.1
+  - count-the-domains.1
+  - whom-to-arp-for.1
+  - whom-to-arp-for.2
+  - whom-to-arp-for.3
+  - count-arp-requests.3
+  - detour-between-vlans.1
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - three-applications.1
+  - which-socket.1
+  - which-socket.2
+  - which-socket.3
+  - count-the-sockets.3
+  - setup-saving.1
+  - streams-behind-a-loss.3
+  - checksum-of-three-words.2
+  - idle-sender.2
+  - damage-that-slips-through.2
+  - packet-for-a-target.1
+  - goodput-with-timeouts.2
+  - window-to-fill-a-link.2
+  - go-back-n-repeats.2
+  - lost-acknowledgments.2
+  - rank-four-windows.1
+  - sequence-bits.3
+disagreed: []
+flagged: []

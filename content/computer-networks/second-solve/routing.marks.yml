@@ -1,0 +1,22 @@
+agreed:
+  - settling-order.1
+  - entry-for-a-destination.1
+  - reading-a-trace.1
+  - where-a-loop-ends.1
+  - where-a-loop-ends.2
+  - where-a-loop-ends.3
+  - cost-that-moves-traffic.3
+  - best-of-three-offers.1
+  - table-after-an-update.2
+  - estimate-after-rounds.2
+  - count-to-sixteen.2
+  - loop-of-three.1
+  - best-bgp-route.1
+  - best-bgp-route.2
+  - best-bgp-route.3
+  - four-packets-one-table.1
+  - rank-the-rules.1
+  - path-that-pays.1
+  - prepending-a-path.1
+disagreed: []
+flagged: []

@@ -1,0 +1,19 @@
+agreed:
+  - half-closed.1
+  - handshake-timeline.1
+  - numbers-in-a-reply.2
+  - bytes-from-a-capture.1
+  - acks-around-a-gap.2
+  - room-in-the-window.2
+  - timeout-after-a-sample.3
+  - repeated-timeouts.3
+  - slow-reader.1
+  - estimate-catches-up.1
+  - window-in-a-round.3
+  - read-the-drop.1
+  - read-the-drop.2
+  - rounds-for-a-file.3
+  - climb-back-after-timeout.1
+  - sawtooth-throughput.3
+disagreed: []
+flagged: []

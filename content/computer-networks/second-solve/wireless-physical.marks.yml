@@ -1,0 +1,20 @@
+agreed:
+  - read-manchester.3
+  - read-nrzi.3
+  - capacity-of-a-channel.2
+  - levels-that-noise-allows.2
+  - drifting-clock.3
+  - power-at-the-receiver.1
+  - roles-along-a-line.1
+  - two-frames-at-once.1
+  - two-frames-at-once.2
+  - two-frames-at-once.3
+  - reach-of-a-link.2
+  - hidden-pairs.1
+  - reserved-exchange.1
+  - steps-of-a-handover.1
+  - airtime-of-a-frame.2
+  - frozen-backoff.3
+  - moment-of-handover.3
+disagreed: []
+flagged: []
