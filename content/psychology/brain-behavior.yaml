@@ -63,12 +63,12 @@ lessons:
         figures:
           - alt: The voltage is flat at −70 mV at P, rises steeply through Q to a peak, falls through R, and dips below −70 mV at S before recovering.
             plot: |
-              x 0..6 "Time (ms)" step=1
+              x 0..6 "Time" bare
               y -100..50 "mV" step=50
               line 0,-70 1.2,-70 1.6,-55 2.1,35 3,-70 3.4,-82 4.2,-77 5.2,-70 6,-70
               point 0.6,-70 "P" above
-              point 1.85,-10 "Q" left
-              point 2.57,-20 "R" right
+              point 1.767,-25 "Q" left
+              point 2.614,-25 "R" right
               point 3.8,-79.5 "S" above
         match:
           - left: Point P
@@ -381,7 +381,7 @@ lessons:
           In a **split-brain** patient, the corpus callosum between them has been cut. Usually only the left hemisphere can speak, so the right one must answer by pointing or choosing.
       - title: Comparing twins
         text: |
-          Identical twins share nearly all their genetic variants, and fraternal twins share about half. If identical pairs are more alike, genes are the likely reason.
+          Identical twins share nearly all their genetic variants, and fraternal twins share about half. If identical pairs are more alike, genes are the likely reason, provided that both kinds share their surroundings equally. Likeness that genes do not explain points to **shared environment**. Differences between identical twins reflect individual experience and chance.
 
           **Heritability** is the share of the differences within a population that is linked to genes. A rough estimate is twice the gap between the two twin correlations.
     problems:
@@ -389,11 +389,11 @@ lessons:
         title: Two pictures at once
         skill: 5
         variants:
-          - {L: key, R: spoon, ask: says that she saw, key: right, hemi: 'Speech comes from the left hemisphere.', got: 'That hemisphere received the right visual field, so she says "spoon".'}
-          - {L: ball, R: comb, ask: picks out by touch with her left hand, key: left, hemi: 'The left hand is guided by the right hemisphere.', got: 'That hemisphere received the left visual field, so the hand picks the ball.'}
-          - {L: cup, R: pencil, ask: picks out by touch with her right hand, key: right, hemi: 'The right hand is guided by the left hemisphere.', got: 'That hemisphere received the right visual field, so the hand picks the pencil.'}
+          - {L: key, R: spoon, ask: say that she saw, key: right, hemi: 'Speech comes from the left hemisphere.', got: 'That hemisphere received the right visual field, so she says "spoon".'}
+          - {L: ball, R: comb, ask: pick out by touch with her left hand, key: left, hemi: 'The left hand is guided by the right hemisphere.', got: 'That hemisphere received the left visual field, so the hand picks the ball.'}
+          - {L: cup, R: pencil, ask: pick out by touch with her right hand, key: right, hemi: 'The right hand is guided by the left hemisphere.', got: 'That hemisphere received the right visual field, so the hand picks the pencil.'}
         prompt: |
-          A split-brain patient with speech in her left hemisphere stares at a dot. A @{L} flashes to its left and a @{R} to its right. What do you expect that she @{ask}?
+          A split-brain patient with speech in her left hemisphere stares at a dot. Two pictures flash briefly, a @{L} to the left of the dot and a @{R} to the right. What will she @{ask}?
         figures:
           - alt: A screen has a @{L} on the left, a dot in the middle and a @{R} on the right.
             graph: |
@@ -533,7 +533,7 @@ lessons:
               Only 0.80 against 0.40 has one, so only there do genes dominate.
           - title: Look for similarity with no gap
             text: |
-              Values of 0.80 and 0.78 must come from something that all the twins share, such as their home.
+              Values of 0.80 and 0.78 point to something that both kinds of pair share equally, such as a home.
           - title: Explain the lack of similarity
             text: |
               A value of 0.15 leaves most variation to unshared experience and measurement error.

@@ -110,7 +110,8 @@ lessons:
         steps:
           - title: Remove the dropouts from the first test
             text: |
-              The total for those who stayed was $@{100 * m} - @{(100 - k) * lo} = @{k * hi}$.
+              A group's total is its size times its average. Taking the dropouts' total from everyone's leaves
+              $$100(@{m}) - @{100 - k}(@{lo}) = @{k * hi}$$
           - title: Find their own starting average
             text: |
               It was $@{k * hi}/@{k} = @{hi}$.
@@ -185,7 +186,7 @@ lessons:
           Understanding runs ahead of speaking. Once children discover a grammatical rule, they may apply it too widely and say "mouses". This is **overregularization**.
     problems:
       - id: flattened-clay
-        title: Two balls of clay
+        title: A change of shape
         skill: 2
         variants:
           - {setup: two balls of clay are equal, act: one is rolled into a long, says: 'the sausage has more, because it is longer', dim: length, other: thinner, thing: sausage}

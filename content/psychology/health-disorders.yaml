@@ -170,9 +170,9 @@ lessons:
           **Obsessive-compulsive disorder** (OCD) pairs intrusive thoughts with rituals. **Post-traumatic stress disorder** (PTSD) involves reliving a trauma, avoiding reminders and staying on guard for over a month.
       - title: Mood and psychosis
         text: |
-          **Major depression** involves at least two weeks of low mood or lost interest, with other changes. One episode of **mania**, with a week or more of extreme energy and little need for sleep, points to **bipolar disorder**.
+          **Major depression** involves at least two weeks of low mood or lost interest, with other changes. One episode of **mania**, a week or more of elated or irritable mood with extreme energy and often little need for sleep, points to **bipolar disorder**.
 
-          **Schizophrenia** has **positive** symptoms, which are additions such as hallucinations and delusions. Its **negative** symptoms are losses, such as reduced expression.
+          **Schizophrenia** has **positive** symptoms, which are additions such as **hallucinations** (perceptions with no source) and **delusions** (fixed false beliefs). Its **negative** symptoms are losses, such as reduced expression.
     problems:
       - id: four-kinds-of-fear
         title: Four people who avoid a journey
@@ -345,14 +345,14 @@ lessons:
     cards:
       - title: Each approach has a target
         text: |
-          **Behavioral** therapy changes learned responses, for example by gradual **exposure** to something feared. **Cognitive** therapy tests unhelpful beliefs against evidence. The two are often combined.
+          **Behavioral** therapy changes learned responses, for example by gradual **exposure** to something feared. Meeting it repeatedly with no harm makes the fear fade, which is **extinction**. **Cognitive** therapy tests unhelpful beliefs against evidence. The two are often combined.
 
           **Psychodynamic** therapy explores patterns from past relationships, and **humanistic** therapy offers empathy and acceptance. **Biomedical** treatments act on the body, through medication or brain stimulation.
       - title: Better than what?
         text: |
           People often improve with no treatment. Many problems ease with time, and people tend to seek help at their worst, so the next measurement is usually less extreme. That is **regression to the mean**.
 
-          Expecting help adds a **placebo effect**. A fair trial assigns people at random, and keeps patients and raters from knowing who got what.
+          Expecting help adds a **placebo effect**. A fair trial assigns people at random, and where possible keeps patients and raters **blind** to who got what. It names its main outcome in advance (**preregistration**) and follows up everyone.
     problems:
       - id: technique-to-approach
         title: Four therapists at work

@@ -91,7 +91,7 @@ lessons:
           - left: It comes to ignore the blender, but not the opener
             right: Discrimination
             why: Only one of the sounds predicts food.
-          - left: Fed only dry food, it stops drooling at the opener
+          - left: The opener no longer brings food, and drooling fades
             right: Extinction
             why: The signal is no longer followed by food.
           - left: After a quiet month, the lost response reappears
@@ -311,7 +311,7 @@ lessons:
         prompt: |
           One rat is on a fixed ratio of @{k} presses, and another is on a fixed interval of @{s} seconds. At a steady @{r} presses a minute, both earn @{r * T / k} pellets in @{T} minutes.
 
-          If both double their speed, about how many more pellets does the first rat earn than the second?
+          If both double their speed, about how many more pellets does the first rat earn than the second in @{T} minutes?
         number:
           answer: r * T / k
           slips:

@@ -13,7 +13,7 @@ lessons:
         text: |
           **Working memory** holds a few items for seconds while you use them. Long-term memory has several parts.
 
-          **Episodic** memory is for events that you experienced, and **semantic** memory is for facts. Both can be consciously recalled. **Procedural** memory is for skills, shows itself in performance, and relies on different brain systems.
+          **Episodic** memory is for events that you experienced, and **semantic** memory is for facts. Both can be consciously recalled, and forming new ones depends on the **hippocampus**. **Procedural** memory is for skills, shows itself in performance, and relies on different brain systems.
       - title: What makes memories last
         text: |
           Study that is **spaced** over days outlasts the same amount crammed together. **Retrieving** an answer outlasts rereading it, although rereading feels easier.
@@ -80,7 +80,7 @@ lessons:
               The skill improves, while every session feels like the first.
         takeaway: A person can learn a skill without remembering having learned it.
       - id: delayed-list
-        title: Recall after a distraction
+        title: The two ends of a list
         skill: 2
         kind: chain
         variants:
@@ -181,7 +181,7 @@ lessons:
         text: |
           In **proactive interference**, older learning gets in the way of newer. In **retroactive interference**, newer learning gets in the way of older.
 
-          Memories are rebuilt each time, so misleading details heard later can slip in. That is the **misinformation effect**. In a **source error**, you recall the content but mistake where it came from.
+          Memories are rebuilt each time, so misleading details heard later can slip in. That is the **misinformation effect**. In a **source error**, you recall the content but mistake where it came from. In an **encoding failure**, it was never stored, often for lack of attention.
       - title: Mental shortcuts
         text: |
           With **availability**, we judge how common something is by how easily examples come to mind. With **representativeness**, we judge by resemblance to a stereotype, and neglect base rates.
@@ -224,7 +224,7 @@ lessons:
               Its influence runs @{key == "pro" ? "forward" : "backward"} in time, so the interference is @{key}active.
         takeaway: Interference is named for the direction in which the intruding memory acts.
       - id: four-memory-failures
-        title: Three unreliable witnesses
+        title: Three failures of memory
         skill: 3
         prompt: |
           Match each case to the best explanation.
@@ -348,12 +348,12 @@ lessons:
     cards:
       - title: What an IQ score says
         text: |
-          IQ tests are scaled so that scores in each age group follow a normal curve, with mean 100 and standard deviation 15. A score gives a person's standing, not an amount.
+          IQ tests are scaled so that scores in each age group follow a normal curve, with mean 100 and standard deviation 15. A score gives a person's standing, not an amount. Its **percentile** is the percent of people who score lower.
 
           About 68% of people lie within one standard deviation of the mean, and about 95% lie within two.
       - title: Consistent, and on target
         text: |
-          A test is **reliable** if it gives consistent results across occasions, items or raters. It is **valid** for a purpose if its scores really mean what they are taken to mean.
+          A test is **reliable** if it gives consistent results across occasions, items or raters. It is **valid** for a purpose if its scores really mean what they are taken to mean. Evidence includes covering the right material (**content validity**) and forecasting later results (**predictive validity**).
 
           A scale that always reads five kilograms too high is reliable but wrong. A test with no reliability cannot be valid.
     problems:

@@ -18,7 +18,7 @@ lessons:
         text: |
           The **James-Lange** theory says that an emotion is your perception of a bodily reaction. **Cannon-Bard** says that the feeling and the reaction arise separately, at the same time.
 
-          The **two-factor** theory says that you notice general arousal and then label it from the context. **Appraisal** theory says that judging what an event means comes first.
+          The **two-factor** theory says that you notice general arousal and then label it from the context, though tests of this have had mixed results. **Appraisal** theory says that judging what an event means comes first.
     problems:
       - id: why-they-do-it
         title: Three reasons for acting
@@ -32,7 +32,7 @@ lessons:
         match:
           - left: '@{d}'
             right: Drive
-            why: It corrects a bodily shortage.
+            why: It meets a bodily need.
           - left: '@{n}'
             right: Incentive
             why: It would stop if the reward were withdrawn.
@@ -299,7 +299,7 @@ lessons:
               The new opinion arrives just after the behavior that it excuses, which eases dissonance.
         takeaway: Attribution biases distort causes, while dissonance changes attitudes.
       - id: assigned-side
-        title: A speech on an assigned side
+        title: A speech about uniforms
         skill: 4
         kind: chain
         prompt: |

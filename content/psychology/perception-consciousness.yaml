@@ -16,7 +16,7 @@ lessons:
           If you can just tell 10 candles from 11, the fraction is one tenth. Starting from 100 candles, you would need 10 more to notice.
       - title: From energy to signals
         text: |
-          Receptors turn energy into neural signals, which is called **transduction**. In the retina, **cones** give color and cluster at the center, while **rods** work in dim light and lie around it.
+          Receptors turn energy into neural signals, which is called **transduction**. Light passes through the **cornea** and then the **lens** to the retina. There, **cones** give color and cluster at the center, while **rods** work in dim light and lie around it.
 
           In the ear, the eardrum and tiny bones pass vibrations to hair cells in the **cochlea**. Both senses reach the cortex through the **thalamus**.
     problems:
@@ -168,7 +168,7 @@ lessons:
         text: |
           We group things that are near each other (**proximity**), look alike (**similarity**) or move together (**common fate**), and we fill gaps in outlines (**closure**). These six dots look like three pairs.
 
-          For depth, **retinal disparity** compares the two eyes' views. Overlap, relative size, converging lines and the motion of nearby objects need only one eye.
+          For depth, **retinal disparity** compares the two eyes' views. Overlap, relative size, distant haze and converging lines (**linear perspective**) need only one eye. So does **motion parallax**, in which nearer objects shift more as you move.
         figures:
           - alt: Six dots in a row are spaced as three close pairs.
             graph: |
@@ -250,6 +250,7 @@ lessons:
                   axes height=100 nogrid
                   hline 4 "Horizon"
                   polygon 2,0 8,0 5,4 fill
+                  line 5,0 5,4 dashed white
           - title: Find the one that uses color
             text: |
               Air scatters light, so fading suggests haze over a long distance.
@@ -390,7 +391,7 @@ lessons:
               @{rest}
           - title: Rule out the lightest stage
             text: |
-              N1 has no spindles, no large slow waves and no loss of muscle tone. This recording has one of those signs.
+              N1 does not have spindles, large slow waves or fully limp muscles. This recording has one of those signs.
         takeaway: A sleep stage is identified from brain waves, eyes and muscles together.
       - id: rem-lost
         title: An early alarm
@@ -432,12 +433,14 @@ lessons:
         prompt: |
           An hour after falling asleep, a child walks down the hall. She is very hard to wake, and reports no dream. The sketch shows her brain waves just beforehand. From which stage did this most likely arise?
         figures:
-          - alt: The trace has about one wave a second, swinging roughly 80 microvolts each way.
+          - alt: The trace has about one wave a second, measuring roughly 150 microvolts from trough to peak.
             plot: |
-              x 0..5 "Time (s)" step=1
-              y -120..120 "μV" step=60
+              x 0..7 "Time (s)" ticks=0,1,2,3,4,5
+              y 0..240 "Voltage" bare
               axes height=120
-              fn 70sin(6.3x) + 18sin(3.7x + 1) + 6sin(27x)
+              fn 120 + 70sin(6.3x) + 18sin(3.7x + 1) + 6sin(27x) on=0..5
+              arrow 5.4,45 5.4,195 both gray
+              text 6.25,120 "150 μV"
         choice:
           right: Deep N3 sleep
           wrong:
@@ -451,9 +454,9 @@ lessons:
           - title: Use the fact that she can move
             text: |
               Normal REM sleep switches off the large muscles, so it is unlikely.
-          - title: Use the time of night
+          - title: Use the trace and the time of night
             text: |
-              The first cycle holds the most slow-wave sleep.
+              The waves are large and slow, about one a second. Such sleep is most plentiful in the first cycles of the night.
           - title: Use how hard she is to wake
             text: |
               That also points to the deepest stage, N3.

@@ -332,7 +332,7 @@ lessons:
               The design @{key == "cause" or key == "both" ? "supports" : "does not support"} a causal claim, and it @{key == "general" or key == "both" ? "supports" : "does not support"} generalizing to the college.
         takeaway: Sampling governs who a result applies to, and assignment governs whether it shows a cause.
       - id: third-variable-table
-        title: A gap that disappears
+        title: Phones and reading scores
         skill: 4
         kind: chain
         variants:
@@ -399,8 +399,8 @@ lessons:
               x @{b - 2.5 * s}..@{a + 2.5 * s} "Score"
               y 0..1.2 hidden
               axes height=120 legend
-              fn exp(-(x - @{b})^2/@{2 * s^2}) "Control" dashed
-              fn exp(-(x - @{a})^2/@{2 * s^2}) "Trained"
+              fn exp(-(x - @{b})^2/@{2 * s^2}) "Control"
+              fn exp(-(x - @{a})^2/@{2 * s^2}) "Trained" dashed
         number:
           answer: (a - b) / s
           slips:

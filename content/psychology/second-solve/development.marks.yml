@@ -1,0 +1,25 @@
+agreed:
+  - name-the-design.1
+  - age-or-cohort.1
+  - age-or-cohort.2
+  - age-or-cohort.3
+  - dropout-illusion.2
+  - task-that-holds-up.1
+  - size-of-the-age-gap.1
+  - flattened-clay.1
+  - where-will-he-look.1
+  - where-will-he-look.2
+  - order-the-utterances.1
+  - went-then-goed.1
+  - early-speech-errors.1
+  - reunion-behavior.1
+  - reunion-behavior.2
+  - reunion-behavior.3
+  - curfew-replies.1
+  - concerns-through-life.1
+  - level-of-a-reason.1
+  - level-of-a-reason.2
+  - level-of-a-reason.3
+  - same-level-opposite-choice.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - three-appraisals.2
+  - most-stressful-job.1
+  - fit-the-coping.1
+  - fit-the-coping.2
+  - unusual-or-impaired.1
+  - context-of-a-ritual.1
+  - four-kinds-of-fear.1
+  - checking-cycle.1
+  - pattern-of-anxiety.1
+  - pattern-of-anxiety.2
+  - pattern-of-anxiety.3
+  - history-matters.1
+  - history-matters.2
+  - history-matters.3
+  - kinds-of-symptom.1
+  - technique-to-approach.1
+  - break-the-ritual.1
+  - share-due-to-the-drug.3
+  - worst-week.2
+  - safeguards-in-a-trial.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - sort-the-memories.3
+  - amnesia-and-practice.1
+  - delayed-list.1
+  - delayed-list.2
+  - best-study-plan.1
+  - forgetting-compared.1
+  - direction-of-interference.1
+  - direction-of-interference.2
+  - direction-of-interference.3
+  - four-memory-failures.1
+  - effect-of-a-suggestion.2
+  - name-the-bias.2
+  - stereotype-and-base-rate.3
+  - how-many-above.1
+  - compare-scales.1
+  - old-norms.1
+  - judge-a-hiring-test.1
+  - judge-a-hiring-test.2
+  - judge-a-hiring-test.3
+  - kinds-of-evidence.1
+disagreed: []
+flagged: []

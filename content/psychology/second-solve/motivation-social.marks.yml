@@ -1,0 +1,20 @@
+agreed:
+  - why-they-do-it.3
+  - beyond-drives.1
+  - reward-withdrawn.2
+  - four-theories.1
+  - unexplained-arousal.1
+  - traits-from-habits.1
+  - two-trait-profile.1
+  - two-trait-profile.2
+  - two-trait-profile.3
+  - predicting-from-a-trait.1
+  - name-the-distortion.2
+  - assigned-side.1
+  - pressure-to-conform.1
+  - remove-each-barrier.1
+  - anyone-helps.3
+  - rival-schools.1
+  - evidence-for-a-program.1
+disagreed: []
+flagged: []
