@@ -212,7 +212,7 @@ lessons:
     cards:
       - title: A bank's balance sheet
         text: |
-          A bank's **assets** are its reserves, loans and securities. Its **liabilities** are its deposits and borrowing. The difference is the owners' **capital**, which absorbs any losses.
+          A bank's **assets** are its loans, securities and **reserves**, which are its vault cash and its balance at the central bank. Its **liabilities** are its deposits and borrowing. The difference is the owners' **capital**, which absorbs any losses.
 
           The **leverage ratio** here is assets divided by capital. With assets of 100 and liabilities of 80, capital is 20 and leverage is 5. A loss of 1 is then 1% of assets but 5% of capital.
 

@@ -123,7 +123,7 @@ lessons:
           right: {value: N - I}
           wrong:
             - value: I - N
-              why: That reverses the sign. A country that invests more than it saves must import the difference.
+              why: That reverses the sign. Saving above investment means a trade surplus, and investment above saving means a deficit.
             - value: S - I
               why: That uses private saving alone, leaving out the government's budget.
             - value: S + G - T - I
@@ -409,7 +409,7 @@ lessons:
               US goods that cost \$100 now cost \$@{100 + f}.
               $$\frac{@{D}}{@{100 + f}} = @{fix(R, 2)}$$
               That is a change of $@{fix(100 * (R - 1), 1)}\%$, so the peso has @{R > 1 ? "appreciated" : "depreciated"} in real terms.
-        takeaway: A weaker currency makes a country's goods cheaper only if it outpaces the extra inflation there.
+        takeaway: A weaker currency makes a country's goods cheaper only if its fall outpaces the extra inflation there.
   - id: rates-and-regimes
     title: Floating and Fixed Currencies
     cards:
@@ -422,7 +422,7 @@ lessons:
         text: |
           To **fix** its currency above the market value, a central bank must buy the excess supply with its foreign reserves. To hold it below, it sells its own currency and gains reserves.
 
-          A country can have only two of these three: a fixed rate, free capital flows and its own monetary policy. With the first two, its interest rate must match the foreign one.
+          A country can have only two of these three: a fixed rate, free capital flows and its own monetary policy. With the first two, its interest rate must match the foreign one, as long as the peg is trusted.
         figures:
           - alt: A peg lies above the crossing of supply and demand for a currency, so more is supplied than demanded.
             plot: |

@@ -23,7 +23,7 @@ lessons:
           To judge policy, find what the deficit would be at potential output. This is the **structural deficit**. If the actual deficit is \$50 billion, and a slump accounts for \$30 billion of it, the structural deficit is \$20 billion.
       - title: Crowding out
         text: |
-          A government that borrows more competes with firms for savers' funds. The interest rate rises, which draws out some extra saving but also cancels some private investment. This **crowding out** offsets part of a stimulus.
+          A government that borrows more competes with firms for savers' funds. The interest rate rises, which draws out some extra saving but also cancels some private investment. This **crowding out** offsets part of a stimulus. The graph adds the borrowing to the demand for funds. Taking it out of national saving, as a leftward shift of supply, gives the same rate and investment.
 
           If \$10 billion of purchases displaces \$4 billion of investment, only the net \$6 billion is multiplied. The effect is small in a deep slump, when rates barely rise, and greatest near potential output.
         figures:
@@ -426,7 +426,7 @@ lessons:
           With 3% inflation and a gap of 1%, the rule gives 6%. Inflation appears twice, so the rate rises by more than inflation does, and the **real** rate goes up.
       - title: Debt against the size of the economy
         text: |
-          A **deficit** is one year's borrowing, and the **debt** is the total owed. The deficit is interest on the debt plus the **primary deficit**, which is all other spending minus revenue. A primary surplus reduces it.
+          A **deficit** is one year's borrowing, and the **debt** is the total owed. The deficit is interest on the debt plus the **primary deficit**, which is all other spending minus revenue. If revenue is the larger, there is a **primary surplus**, which goes toward the interest.
 
           The burden is measured by debt over **nominal** GDP, which grows with both real output and prices. Project the top and bottom separately.
 
@@ -623,4 +623,4 @@ lessons:
             text: |
               $$@{I} - @{A} = @{I - A}$$
               @{I > A ? "Interest outruns growth, so revenue must exceed other spending" : "Growth outruns interest, so the government can even run a primary deficit"}.
-        takeaway: A steady debt ratio needs a primary surplus only when the interest rate exceeds the growth rate.
+        takeaway: A steady debt ratio needs a primary surplus only when the nominal interest rate exceeds the growth rate of nominal GDP.

@@ -1,0 +1,27 @@
+agreed:
+  - demand-shift-or-move.1
+  - demand-shift-or-move.2
+  - demand-shift-or-move.3
+  - demand-shift-or-move.4
+  - which-supply-curve.1
+  - net-shift-in-demand.1
+  - wages-and-productivity.1
+  - wages-and-productivity.2
+  - wages-and-productivity.3
+  - surprise-in-prices.2
+  - name-the-shock.1
+  - gap-from-graph.1
+  - two-shocks-together.1
+  - two-shocks-together.2
+  - two-shocks-together.3
+  - prices-absorb-shift.2
+  - shift-to-close-gap.1
+  - slump-heals.1
+  - path-after-shock.1
+  - path-after-shock.2
+  - path-after-shock.3
+  - long-run-price-level.3
+  - holding-unemployment-low.2
+  - cost-of-disinflation.2
+disagreed: []
+flagged: []

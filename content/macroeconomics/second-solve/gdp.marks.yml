@@ -1,0 +1,22 @@
+agreed:
+  - name-the-flow.1
+  - name-the-flow.2
+  - name-the-flow.3
+  - why-left-out.1
+  - profit-as-remainder.2
+  - car-dealer-week.2
+  - leakages-balance.3
+  - sort-the-spending.1
+  - gdp-from-bars.3
+  - biggest-contributor.1
+  - biggest-contributor.2
+  - biggest-contributor.3
+  - roaster-accounts.3
+  - imported-bikes.2
+  - two-good-real-gdp.1
+  - rank-countries.1
+  - read-two-lines.1
+  - output-or-hours.1
+  - decade-per-person.2
+disagreed: []
+flagged: []

@@ -1,0 +1,26 @@
+agreed:
+  - double-per-person.3
+  - rate-from-curve.3
+  - productivity-residual.3
+  - rank-per-worker-growth.1
+  - catching-up.1
+  - three-savings.2
+  - infer-the-shift.1
+  - infer-the-shift.2
+  - infer-the-shift.3
+  - infer-the-shift.4
+  - tax-cut-saving.1
+  - crowding-out-graph.1
+  - rate-from-accounts.2
+  - read-solow-diagram.1
+  - read-solow-diagram.2
+  - read-solow-diagram.3
+  - solve-steady-state.1
+  - which-time-path.1
+  - which-time-path.2
+  - which-time-path.3
+  - which-time-path.4
+  - productivity-payoff.3
+  - saving-and-consumption.1
+disagreed: []
+flagged: []

@@ -1,0 +1,23 @@
+agreed:
+  - old-salary.3
+  - slowing-index.1
+  - basket-inflation.1
+  - real-wage-change.2
+  - substitution-gap.2
+  - survey-rate.2
+  - surprise-on-a-loan.1
+  - surprise-on-a-loan.2
+  - surprise-on-a-loan.3
+  - after-tax-real-return.1
+  - giving-up-search.1
+  - giving-up-search.2
+  - giving-up-search.3
+  - giving-up-search.4
+  - jobs-needed.3
+  - four-people.1
+  - fit-the-remedy.1
+  - gap-from-rates.2
+  - unemployment-from-gdp.2
+  - output-lost.3
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - four-transactions.1
+  - inflow-from-table.3
+  - net-exports-from-saving.3
+  - deficit-at-world-rate.3
+  - import-limit-and-balance.1
+  - hotel-bill.2
+  - real-rate-of-baskets.1
+  - rank-by-parity.1
+  - parity-after-inflation.3
+  - real-change-with-inflation.3
+  - rates-and-currency.1
+  - rates-and-currency.2
+  - rates-and-currency.3
+  - defend-the-peg.1
+  - policy-by-regime.1
+  - return-on-foreign-deposit.1
+  - rate-to-hold-a-doubted-peg.2
+disagreed: []
+flagged: []

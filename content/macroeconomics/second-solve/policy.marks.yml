@@ -1,0 +1,21 @@
+agreed:
+  - automatic-or-chosen.1
+  - tax-change-for-gap.2
+  - structural-balance.3
+  - stimulus-with-crowding.2
+  - stimulus-with-deficit-cap.2
+  - tightening-chain.1
+  - reserves-market.1
+  - tool-for-ample-reserves.1
+  - tool-for-ample-reserves.2
+  - real-rate-stance.1
+  - real-rate-stance.2
+  - real-rate-stance.3
+  - rate-to-close-gap.3
+  - rule-from-levels.1
+  - debt-ratio-next-year.1
+  - rule-on-a-graph.3
+  - gap-at-zero-rate.2
+  - surplus-to-hold-ratio.2
+disagreed: []
+flagged: []
