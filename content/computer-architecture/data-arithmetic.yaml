@@ -289,7 +289,7 @@ lessons:
           b1: mod(floor(b / 2), 2)
           b2: mod(floor(b / 4), 2)
         prompt: |
-          A multiplier starts with a product of 0, a multiplicand of @{a} and a multiplier of `@{bin(b, 4)}`. Each round adds the multiplicand to the product if the multiplier's lowest bit is 1. It then shifts the multiplicand left and the multiplier right. Nothing overflows. What is the product, in decimal, after **three** rounds?
+          A shift-and-add unit starts with a product of 0, a multiplicand of @{a} and a multiplier of `@{bin(b, 4)}`. Each round adds the multiplicand to the product if the multiplier's lowest bit is 1. It then shifts the multiplicand left and the multiplier right. Nothing overflows. What is the product, in decimal, after **three** rounds?
         number:
           answer: a * mod(b, 8)
           slips:
@@ -362,9 +362,9 @@ lessons:
         skill: 4
         kind: chain
         variants:
-          - {a: 6, b: 19}
+          - {a: 6, b: 26}
           - {a: 5, b: 22}
-          - {a: 7, b: 25}
+          - {a: 9, b: 28}
         let:
           T: map([2, 4, 8, 16, 32], g(k) = a * mod(b, k))
           D: map([1, 2, 4, 8, 16], g(k) = mod(floor(b / k), 2))
@@ -617,4 +617,4 @@ lessons:
           - title: Follow sum Q
             text: |
               Small whole numbers are exact, so the ones add up to @{n}. That is a multiple of 2, so $B + @{n}$ is stored exactly.
-        takeaway: Floating-point sums depend on their order, and adding the small terms first loses less.
+        takeaway: Floating-point sums depend on their order, and adding the small terms first usually loses less.

@@ -228,7 +228,7 @@ lessons:
           An `if` usually branches **around** its body, so it uses the opposite test. A loop branches back to repeat. The forms `bltu` and `bgeu` compare the bits as unsigned numbers, so to them −1 looks like the largest value of all.
       - title: Who saves what
         text: |
-          `jal f` calls `f`, putting the next instruction's address in `ra`. `ret` jumps to the address in `ra`. Arguments and results travel in `a0` to `a7`.
+          `jal f` calls `f`, putting the next instruction's address in `ra`. `ret` jumps to the address in `ra`. Arguments travel in `a0` to `a7`, and results come back in `a0` and `a1`.
 
           A called function may overwrite `ra`, the `a` registers and the temporaries `t0` to `t6`. It must restore `s0` to `s11` and the stack pointer `sp`. To save values, it lowers `sp`, stores them in that **frame**, and reverses this before returning. With `sp` at 800, a 16-byte frame fills addresses 784 to 799.
     problems:
@@ -506,7 +506,7 @@ lessons:
           - title: Put them in assembly order
             text: |
               That order is `rd`, `rs1`, `rs2`, which gives `sub x@{d}, x@{a}, x@{b}`.
-        takeaway: The registers appear in the machine word in the reverse of their assembly order.
+        takeaway: Read from its top bit down, an R-type word lists its registers in the reverse of their assembly order.
       - id: offset-to-a-label
         title: The offset of a loop's branch
         skill: 6

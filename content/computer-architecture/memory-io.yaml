@@ -175,7 +175,7 @@ lessons:
           - {p: 11, a: 14, c: 15}
           - {p: 9, a: 16, c: 13}
         prompt: |
-          Precharge takes @{p} ns, activate @{a} ns and a column read @{c} ns. One DRAM controller leaves each row open after a read. Another always precharges in the idle time before the next read. What percent of reads must want the same row as the previous read for the two to have equal average latency?
+          Precharge takes @{p} ns, activate @{a} ns and a column read @{c} ns, and all reads go to the same bank. One DRAM controller leaves each row open after a read. Another always precharges in the idle time before the next read. What percent of reads must want the same row as the previous read for the two to have equal average latency?
         number:
           answer: 100 * p / (p + a)
           unit: '%'
@@ -215,7 +215,7 @@ lessons:
         text: |
           Programs use **virtual** addresses, made of a page number and an offset. The **page table**, in memory, maps each page to a physical **frame**. The offset stays the same, so with 256-byte pages, mapping page 3 to frame 9 turns `0x3A4` into `0x9A4`.
 
-          The **translation lookaside buffer** (TLB) keeps recent mappings for pages that are in memory. On a TLB miss, the page table is read. If the page is not in memory, a **page fault** brings it in. A **physically addressed** cache is checked only after translation.
+          The **translation lookaside buffer** (TLB) keeps recent mappings for pages that are in memory. On a TLB miss, the page table is read. If the page is not in memory, a **page fault** brings it in. A **physically addressed** cache is indexed and tagged by the physical address, so it is checked after translation.
     problems:
       - id: longest-path-of-a-load
         title: A load that misses twice
@@ -430,7 +430,7 @@ lessons:
           - title: Protect the busy processor
             text: |
               Nearly every poll of a keyboard would find nothing, so it is better to be interrupted.
-        takeaway: Poll when you can afford to wait, interrupt for rare events, and use DMA for bulk data.
+        takeaway: Poll when the processor has nothing else to do, interrupt for rare events, and use DMA for bulk data.
       - id: polling-overhead
         title: The cost of never missing data
         skill: 5

@@ -61,7 +61,7 @@ lessons:
           - title: Name each pair from its later access
             text: |
               Line 2 reads after the write in line 1. Line 3 writes after the read in line 2, and after the write in line 1.
-        takeaway: A dependence needs a shared register and at least one write to it.
+        takeaway: Sharing a register makes a dependence only if at least one of the two instructions writes it.
       - id: rename-a-sequence
         title: The last line after renaming
         skill: 2

@@ -1,0 +1,20 @@
+agreed:
+  - kinds-of-locality.1
+  - set-of-an-address.1
+  - tag-width.1
+  - strided-miss-rate.3
+  - columns-first.1
+  - cure-for-each-miss.1
+  - direct-mapped-trace.2
+  - lru-order.1
+  - classify-last-access.1
+  - classify-last-access.2
+  - classify-last-access.3
+  - loop-just-too-large.3
+  - one-level-amat.3
+  - count-the-writes.3
+  - write-traffic.1
+  - two-level-amat.3
+  - break-even-l2.2
+disagreed: []
+flagged: []

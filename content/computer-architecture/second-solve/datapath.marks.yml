@@ -1,0 +1,21 @@
+agreed:
+  - steps-of-a-load.1
+  - units-left-idle.1
+  - steps-of-a-branch.1
+  - alu-output-for-a-store.2
+  - register-reads-needed.1
+  - control-words.1
+  - dont-care.1
+  - stuck-select.1
+  - stuck-select.2
+  - stuck-select.3
+  - stuck-select.4
+  - faulty-load-result.1
+  - new-instruction.1
+  - single-cycle-period.3
+  - multicycle-time.1
+  - parallel-paths.3
+  - add-a-multiplier.2
+  - single-against-multi.1
+disagreed: []
+flagged: []

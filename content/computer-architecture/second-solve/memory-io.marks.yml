@@ -1,0 +1,20 @@
+agreed:
+  - peak-bandwidth.1
+  - three-row-states.2
+  - two-bank-trace.2
+  - one-miss-at-a-time.2
+  - open-or-closed.3
+  - longest-path-of-a-load.1
+  - find-the-flipped-bit.2
+  - translate-then-index.2
+  - impossible-outcome.1
+  - two-bits-flip.1
+  - pick-an-io-method.1
+  - polling-overhead.3
+  - dma-break-even.2
+  - request-bottleneck.1
+  - request-bottleneck.2
+  - request-bottleneck.3
+  - uneven-controllers.2
+disagreed: []
+flagged: []

@@ -1,0 +1,20 @@
+agreed:
+  - name-the-dependence.1
+  - rename-a-sequence.1
+  - busiest-slot.3
+  - in-order-pairs.1
+  - cycles-after-renaming.1
+  - lanes-and-leftovers.2
+  - read-the-roofline.1
+  - rank-machines.1
+  - crossing-the-ridge.2
+  - divergent-warps.1
+  - kinds-of-sharing.1
+  - final-line-states.1
+  - final-line-states.2
+  - final-line-states.3
+  - stale-memory.2
+  - producer-and-readers.1
+  - counters-in-one-line.2
+disagreed: []
+flagged: []
