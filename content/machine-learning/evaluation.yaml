@@ -619,7 +619,7 @@ lessons:
           - title: Rank the two sparse fits
             text: |
               A stronger lasso leaves a smaller total of absolute weights. That total is 2 for (2, 0, 0), against $4.5 + 1.5 = 6$ for the other.
-        takeaway: Ridge shrinks every weight, while lasso removes more of them as it gets stronger.
+        takeaway: With uncorrelated features, ridge shrinks every weight, while lasso removes more of them as it gets stronger.
       - id: lasso-break-even
         title: When the sparser model wins
         skill: 5

@@ -534,7 +534,7 @@ lessons:
         skill: 6
         variants:
           - {rs: [3.6, 0.3, -1.3, -2.7, -2.4, -1.6, 0.7, 3.4], key: up, look: 'positive at both ends and negative in the middle', shape: 'one bend, opening upward'}
-          - {rs: [-3.4, -0.7, 1.6, 2.4, 2.7, 1.3, -0.3, -3.6], key: down, look: 'negative at both ends and positive in the middle', shape: 'one bend, opening downward'}
+          - {rs: [-3, -1.5, 1.9, 2.6, 2.8, 1.5, -1.3, -3], key: down, look: 'negative at both ends and positive in the middle', shape: 'one bend, opening downward'}
         prompt: |
           A line $\hat y = b + wx$ was fitted by least squares. The plot shows its residuals, $y - \hat y$. Which change would best remove the pattern once the model is refitted?
         figures:

@@ -77,7 +77,7 @@ lessons:
           right: (1, 3)
           wrong:
             - {text: '(2, 3)', why: It lies on the boundary itself. A hard margin keeps that empty.}
-            - {text: '(5, 4)', why: The largest score marks the point farthest from the margin.}
+            - {text: '(5, 4)', why: Its score of 4 puts it well beyond the margin edge.}
             - {text: '(0, 1)', why: It scores 1 only if the bias is dropped.}
         run:
           python: |

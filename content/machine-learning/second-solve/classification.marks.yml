@@ -1,0 +1,20 @@
+agreed:
+  - vote-on-a-plot.1
+  - vote-on-a-plot.2
+  - vote-on-a-plot.3
+  - where-the-label-flips.2
+  - weighted-vote.3
+  - score-from-boundary.2
+  - neighbors-after-scaling.1
+  - chance-of-passing.1
+  - mean-log-loss.1
+  - risk-after-change.2
+  - boundary-at-threshold.1
+  - one-confident-mistake.2
+  - smoothed-weather.3
+  - unseen-word-veto.1
+  - present-and-absent.1
+  - review-from-counts.3
+  - duplicated-feature.1
+disagreed: []
+flagged: []

@@ -1,0 +1,25 @@
+agreed:
+  - four-rates.1
+  - f1-from-report.1
+  - recall-under-a-cap.1
+  - precision-of-rare-class.1
+  - cheapest-roc-point.1
+  - cheapest-roc-point.2
+  - cheapest-roc-point.3
+  - cheapest-roc-point.4
+  - read-learning-curves.1
+  - read-learning-curves.2
+  - four-diagnoses.1
+  - degree-by-folds.1
+  - degree-by-folds.2
+  - degree-by-folds.3
+  - grid-search-fits.3
+  - leave-one-out-neighbors.3
+  - ridge-objective.3
+  - match-the-fits.1
+  - lasso-break-even.2
+  - features-on-lasso-path.2
+  - weaken-the-penalty.1
+  - ridge-at-lasso-zero.2
+disagreed: []
+flagged: []
