@@ -22,8 +22,11 @@ export function describeFault({ file, line, subject, cause }: Fault): string {
   return [where, subject, cause].filter(Boolean).join(': ');
 }
 
+/** An error from a worker process arrives as a plain object. */
 export function causeOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  return String(
+    error instanceof Object && 'message' in error ? error.message : error,
+  );
 }
 
 /** The values that stand more than once. */
